@@ -1,0 +1,33 @@
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  };
+}
+
+function createPhoneProject(platform, testPattern) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    resolver: '<rootDir>/test/setup/resolver.js',
+    setupFiles: ['<rootDir>/test/setup/nativeModuleMocks.js'],
+    testMatch: [`<rootDir>/test/app/${testPattern}`],
+    transformIgnorePatterns: [
+      'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list)/)',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('domain'),
+    createNodeProject('rules'),
+    createNodeProject('functions'),
+    createNodeProject('project'),
+    createPhoneProject('ios', '**/*.test.{ts,tsx}'),
+    createPhoneProject('android', 'native/**/*.test.{ts,tsx}'),
+  ],
+};
