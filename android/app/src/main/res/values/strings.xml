@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Permea</string>
+    <string name="app_name" translatable="false">Permea</string>
 </resources>
