@@ -1,0 +1,7 @@
+/** react-native-dotenv replaces these imports with the values in `.env` at bundle time. */
+declare module '@env' {
+  export const FIREBASE_API_KEY: string | undefined;
+  export const FIREBASE_PROJECT_ID: string | undefined;
+  export const FIREBASE_APP_ID: string | undefined;
+  export const FIREBASE_FUNCTIONS_REGION: string | undefined;
+}
