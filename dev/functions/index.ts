@@ -1,0 +1,4 @@
+import {createFunctions} from '../../functions/src/createFunctions';
+import {createDevContext} from './createDevContext';
+
+export = createFunctions(createDevContext);
