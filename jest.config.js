@@ -25,7 +25,7 @@ module.exports = {
   projects: [
     createNodeProject('domain'),
     createNodeProject('rules'),
-    createNodeProject('functions'),
+    {...createNodeProject('functions'), setupFiles: ['<rootDir>/test/setup/functionsProject.js']},
     createNodeProject('project'),
     createPhoneProject('ios', '**/*.test.{ts,tsx}'),
     createPhoneProject('android', 'native/**/*.test.{ts,tsx}'),
