@@ -62,11 +62,14 @@ export function createOptionalTextSchema(maxLength: number) {
     .optional();
 }
 
+// zod's default pattern rejects `&` in the local part, and a Punycode top-level domain.
+const EMAIL_PATTERN = /^[\w&'+-]+(\.[\w&'+-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+
 export const emailSchema = z
   .string('required')
   .overwrite(normalizeEmail)
   .min(1, 'required')
-  .pipe(z.email('invalid_email').max(254, 'invalid_email'));
+  .pipe(z.email({pattern: EMAIL_PATTERN, error: 'invalid_email'}).max(254, 'invalid_email'));
 
 export const newPasswordSchema = z
   .string('required')
