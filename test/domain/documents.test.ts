@@ -1,0 +1,168 @@
+import {
+  articleSchema,
+  assetSchema,
+  billSchema,
+  currencySchema,
+  giftCardSchema,
+  notificationSchema,
+  providerSchema,
+  serviceRequestSchema,
+  slotSchema,
+  statusEventSchema,
+  timestampSchema,
+  userSchema,
+} from '@permea/domain';
+import {ADDRESS, ASSET, BILL, GIFT_CARD} from './fixtures';
+
+const TIMESTAMP = {toMillis: () => 1_799_000_000_000};
+
+// Each document has only its required fields.
+const DOCUMENT_TYPES = {
+  user: {
+    schema: userSchema,
+    document: {
+      id: 'user-1',
+      authId: 'user-1',
+      fullName: 'Asha Rao',
+      email: 'customer@example.com',
+      phone: '+12175550142',
+      address: ADDRESS,
+      notifyAppointments: true,
+      notifyStatus: true,
+      createdAt: TIMESTAMP,
+    },
+    optionalFields: ['language', 'deletionRequestedAt'],
+    invalidFields: {language: 'fr', notifyStatus: 'yes'},
+  },
+  asset: {
+    schema: assetSchema,
+    document: {...ASSET, createdAt: TIMESTAMP},
+    optionalFields: ['brand', 'installDate', 'address', 'serviceIntervalMonths', 'lastServiceAt'],
+    invalidFields: {type: 'boiler', installDate: '16/06/2024', serviceIntervalMonths: 0},
+  },
+  request: {
+    schema: serviceRequestSchema,
+    document: {
+      id: 'request-1',
+      reference: 'SR-24117',
+      userId: 'user-1',
+      assetId: 'asset-1',
+      serviceType: 'repair',
+      slotStart: TIMESTAMP,
+      slotEnd: TIMESTAMP,
+      address: ADDRESS,
+      contactPhone: '+12175550142',
+      status: 'requested',
+      createdAt: TIMESTAMP,
+      updatedAt: TIMESTAMP,
+    },
+    optionalFields: ['description', 'slotId', 'assetType', 'technicianName', 'cancelReason'],
+    invalidFields: {status: 'on_hold', serviceType: 'cleaning', slotStart: '2027-01-12'},
+  },
+  statusEvent: {
+    schema: statusEventSchema,
+    document: {
+      id: 'event-1',
+      requestId: 'request-1',
+      status: 'confirmed',
+      at: TIMESTAMP,
+      by: 'service_team',
+    },
+    optionalFields: ['note'],
+    invalidFields: {by: 'technician'},
+  },
+  slot: {
+    schema: slotSchema,
+    document: {id: 'slot-1', start: TIMESTAMP, end: TIMESTAMP, capacity: 3, booked: 0},
+    optionalFields: [],
+    invalidFields: {capacity: 1.5, booked: '1'},
+  },
+  bill: {
+    schema: billSchema,
+    document: {...BILL, issuedAt: TIMESTAMP},
+    optionalFields: ['invoiceUrl', 'invoiceNumber'],
+    invalidFields: {status: 'draft', currency: '$', serviceCharge: NaN, taxRate: Infinity},
+  },
+  giftCard: {
+    schema: giftCardSchema,
+    document: GIFT_CARD,
+    optionalFields: ['userId'],
+    invalidFields: {balance: '50', expiresAt: '2027-02-30'},
+  },
+  article: {
+    schema: articleSchema,
+    document: {
+      id: 'article-1',
+      section: 'faq',
+      title: 'Booking',
+      body: '<p>Text</p>',
+      updatedAt: TIMESTAMP,
+    },
+    optionalFields: ['assetType'],
+    invalidFields: {section: 'news'},
+  },
+  notification: {
+    schema: notificationSchema,
+    document: {
+      id: 'notification-1',
+      userId: 'user-1',
+      kind: 'reminder',
+      title: 'Visit tomorrow',
+      body: 'Kitchen RO',
+      sentAt: TIMESTAMP,
+      read: false,
+    },
+    optionalFields: ['requestId', 'requestStatus'],
+    invalidFields: {kind: 'promotion'},
+  },
+  provider: {
+    schema: providerSchema,
+    document: {id: 'provider', name: 'Prairie Water Services', timeZone: 'America/Chicago'},
+    optionalFields: ['taxId', 'supportPhone', 'paymentInstructions', 'termsUrl'],
+    invalidFields: {timeZone: 'Central'},
+  },
+};
+
+describe.each(Object.entries(DOCUMENT_TYPES))('the %s schema', (_name, documentType) => {
+  const {schema, document, optionalFields, invalidFields} = documentType;
+
+  function getInvalidFields(input) {
+    return schema.safeParse(input).error?.issues.map(issue => issue.path[0]);
+  }
+
+  it('reports each missing required field', () => {
+    expect(getInvalidFields({}).sort()).toEqual(Object.keys(document).sort());
+  });
+
+  it('parses null optional fields like absent ones', () => {
+    const nullFields = Object.fromEntries(optionalFields.map(field => [field, null]));
+
+    expect(schema.parse({...document, ...nullFields})).toEqual(schema.parse(document));
+  });
+
+  it('parses the JSON of its own output', () => {
+    const parsed = schema.parse(document);
+
+    expect(schema.parse(JSON.parse(JSON.stringify(parsed)))).toEqual(parsed);
+  });
+
+  it('strips an unknown field', () => {
+    expect(schema.parse({...document, externalId: 7})).not.toHaveProperty('externalId');
+  });
+
+  it.each(Object.entries(invalidFields))('rejects %s = %s', (field, value) => {
+    expect(getInvalidFields({...document, [field]: value})).toEqual([field]);
+  });
+});
+
+it('defaults pushTokens to an empty array', () => {
+  expect(userSchema.parse(DOCUMENT_TYPES.user.document).pushTokens).toEqual([]);
+});
+
+it('parses a Firestore Timestamp to epoch milliseconds', () => {
+  expect(timestampSchema.parse(TIMESTAMP)).toBe(1_799_000_000_000);
+});
+
+it('upper-cases a currency code', () => {
+  expect(currencySchema.parse('inr')).toBe('INR');
+});
