@@ -1,0 +1,61 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  type Notification,
+  type ServiceRequest,
+  type StatusEvent,
+} from '@permea/domain';
+import {getMessages, localizeVisit, type Visit} from '../../functions/src/i18n/localizeVisit';
+import {formatReminder, getDueReminderId} from '../../functions/src/notifications/reminders';
+import {PROVIDER} from './provider';
+import type {RequestHistory} from './requests';
+
+const MAX_AGE_MS = 7 * DAY_MS;
+const UNREAD_COUNT = 2;
+
+function createVisit(request: ServiceRequest, nowMs: number): Visit {
+  return {request, asset: undefined, language: 'en', timeZone: PROVIDER.timeZone, nowMs};
+}
+
+function createStatusNotification(
+  request: ServiceRequest,
+  event: StatusEvent,
+): Omit<Notification, 'read'> {
+  const messages = getMessages('en');
+  return {
+    id: `${request.id}_${event.id}`,
+    userId: request.userId,
+    requestId: request.id,
+    kind: 'status',
+    requestStatus: event.status,
+    title: messages.statusTitles[event.status],
+    body: messages.statusBodies[event.status](localizeVisit(createVisit(request, event.at))),
+    sentAt: event.at,
+  };
+}
+
+function createFinalReminder(request: ServiceRequest): Omit<Notification, 'read'> {
+  const sentAt = request.slotStart - 2 * HOUR_MS;
+  return {
+    ...formatReminder(createVisit(request, sentAt)),
+    id: getDueReminderId(request, sentAt),
+    userId: request.userId,
+    requestId: request.id,
+    kind: 'reminder',
+    sentAt,
+  };
+}
+
+/** Returns the last week's notifications, with the text and ids that the functions use. */
+export function createNotifications(histories: RequestHistory[], nowMs: number): Notification[] {
+  return histories
+    .flatMap(({request, events}) => [
+      createFinalReminder(request),
+      ...events
+        .filter(event => event.by === 'service_team')
+        .map(event => createStatusNotification(request, event)),
+    ])
+    .filter(({sentAt}) => sentAt <= nowMs && sentAt > nowMs - MAX_AGE_MS)
+    .sort((first, second) => second.sentAt - first.sentAt)
+    .map((notification, index) => ({...notification, read: index >= UNREAD_COUNT}));
+}
