@@ -1,0 +1,50 @@
+export const home = {
+  greeting: 'Hello, {{name}}',
+  today: 'today',
+  inDays_one: 'tomorrow',
+  inDays_other: 'in {{count}} days',
+  openRequests: 'Open requests',
+  seeAll: 'See all',
+  appointment: {
+    next: 'Next appointment',
+    now: 'Happening now',
+    unnamedTechnician: 'your technician',
+    statuses: {
+      requested: 'Awaiting confirmation',
+      confirmed: 'Your visit is confirmed',
+      assigned: 'Assigned to {{technician}}',
+      in_progress: 'Work started by {{technician}}',
+      completed: 'The work is done',
+      cancelled: 'This visit is cancelled',
+    },
+  },
+  noAppointment: {
+    title: 'No visit coming up',
+    message: 'Book one whenever your equipment needs care.',
+  },
+  attention: {
+    title: 'Needs your attention',
+    finishBooking: 'Finish your booking',
+    amountToPay: '{{amount}} to pay',
+    serviceDue: 'Service due',
+    serviceOverdue: 'Service overdue',
+    overdueDays_one: 'by {{count}} day',
+    overdueDays_other: 'by {{count}} days',
+    book: 'Book',
+    bookAsset: 'Book {{nickname}}',
+  },
+  features: {
+    booking: {
+      title: 'Pick a time that suits you',
+      subtitle: 'Up to 60 days ahead',
+    },
+    timeline: {
+      title: 'Follow every step',
+      subtitle: 'From request to finished job',
+    },
+    bills: {
+      title: 'Keep bills in one place',
+      subtitle: 'Itemised, with PDF invoices',
+    },
+  },
+};
