@@ -48,7 +48,7 @@ function getDueStatus(daysUntilDue: number): ServiceSchedule['status'] {
 
 /** Returns `undefined` for an asset with neither `lastMaintenanceAt` nor `installDate`. */
 export function getServiceSchedule(
-  asset: Asset,
+  asset: Pick<Asset, 'type' | 'serviceIntervalMonths' | 'installDate' | 'lastMaintenanceAt'>,
   today: string,
   timeZone: string,
 ): ServiceSchedule | undefined {

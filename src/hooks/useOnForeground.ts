@@ -1,0 +1,16 @@
+import {useEffect, useEffectEvent} from 'react';
+import {AppState} from 'react-native';
+
+/** Calls `callback` each time the app returns to the foreground. */
+export function useOnForeground(callback: () => void): void {
+  const onForeground = useEffectEvent(callback);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        onForeground();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}
