@@ -1,0 +1,24 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
+
+/** The base of every control: a button by default, dimmed while pressed. */
+export function Touchable({style, ...pressableProps}: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({pressed}) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.65},
+});

@@ -1,0 +1,34 @@
+import {Text, type TextProps, type TextStyle} from 'react-native';
+import {useLanguage} from '../../store/settingsStore';
+import type {ColorName} from '../../theme/colors';
+import {useTheme} from '../../theme/theme';
+import {getTextStyle, type FontWeight, type TextVariant} from '../../theme/typography';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: TextStyle['textAlign'];
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: Props) {
+  const {colors} = useTheme();
+  const language = useLanguage();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        getTextStyle(variant, language, weight),
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+    />
+  );
+}

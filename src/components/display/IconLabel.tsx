@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import type {ColorName} from '../../theme/colors';
+import type {TextVariant} from '../../theme/typography';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+type Props = {icon: IconName; text: string; color?: ColorName; variant?: TextVariant};
+
+export function IconLabel({icon, text, color = 'textMuted', variant = 'body'}: Props) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={variant === 'caption' ? 17 : 20} color={color} />
+      <AppText variant={variant} color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  text: {flexShrink: 1},
+});

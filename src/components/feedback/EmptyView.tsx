@@ -1,0 +1,42 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius, spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/theme';
+import {Illustration, type IllustrationName} from '../artwork/Illustration';
+import {AppText} from '../display/AppText';
+import {Card} from '../display/Card';
+
+type Props = {
+  /** A named illustration, or other artwork. */
+  artwork: IllustrationName | ReactElement;
+  title: string;
+  message: string;
+  /** The buttons that offer the next step. */
+  children?: ReactNode;
+};
+
+export function EmptyView({artwork, title, message, children}: Props) {
+  const {colors} = useTheme();
+  return (
+    <Card>
+      <View style={[styles.artwork, {backgroundColor: colors.primaryContainer}]}>
+        {typeof artwork === 'string' ? <Illustration name={artwork} size={112} /> : artwork}
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: {alignItems: 'center', paddingVertical: 20, borderRadius: radius.button},
+  title: {alignSelf: 'center', maxWidth: 240},
+  text: {gap: 6, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg},
+});
