@@ -1,0 +1,45 @@
+import {ProfileContext, useProfileQuery} from '../hooks/useProfile';
+import {useProvider} from '../hooks/useProvider';
+import {SessionContext} from '../hooks/useSession';
+import {AccountLoadingScreen} from '../screens/app/AccountLoadingScreen';
+import {DeletionPendingScreen} from '../screens/profile/DeletionPendingScreen';
+import {ProfileSetupScreen} from '../screens/profile/ProfileSetupScreen';
+import {useSessionStore} from '../store/sessionStore';
+import {AuthNavigator} from './AuthNavigator';
+import {MainNavigator} from './MainNavigator';
+
+export function RootNavigator() {
+  const session = useSessionStore(state => state.session);
+  if (session === null) {
+    return <AuthNavigator />;
+  }
+  return (
+    // The key discards all component state when the user changes.
+    <SessionContext key={session.userId} value={session}>
+      <AccountNavigator />
+    </SessionContext>
+  );
+}
+
+function AccountNavigator() {
+  const providerQuery = useProvider();
+  const profileQuery = useProfileQuery();
+  const profile = profileQuery.data;
+
+  if (!providerQuery.data) {
+    // Every deployment has provider settings, so their absence is an error.
+    const hasError = providerQuery.hasError || providerQuery.data === null;
+    return <AccountLoadingScreen query={{...providerQuery, data: undefined, hasError}} />;
+  }
+  if (profile === undefined) {
+    return <AccountLoadingScreen query={profileQuery} />;
+  }
+  if (profile === null) {
+    return <ProfileSetupScreen />;
+  }
+  return (
+    <ProfileContext value={profile}>
+      {profile.deletionRequestedAt === undefined ? <MainNavigator /> : <DeletionPendingScreen />}
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from '../../components/controls/Touchable';
+import {AppText} from '../../components/display/AppText';
+import {Card} from '../../components/display/Card';
+import {AssetTile} from '../../components/display/IconTile';
+import {SplitRow} from '../../components/layout/SplitRow';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import type {LocalAsset} from '../../store/localAssets';
+import {spacing} from '../../theme/metrics';
+import {joinDetails} from '../../utils/text';
+import {AssetStatusChip} from './AssetStatusChip';
+
+export const ASSET_TILE_SIZE = 76;
+
+type Props = {asset: LocalAsset};
+
+export function AssetCard({asset}: Props) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatDate} = useDateFormatter();
+  return (
+    <Touchable onPress={() => navigation.navigate('AssetDetail', {assetId: asset.id})}>
+      <Card style={styles.card}>
+        <AssetTile type={asset.type} size={ASSET_TILE_SIZE} />
+        <View style={styles.details}>
+          <SplitRow trailing={<AssetStatusChip asset={asset} />} style={styles.heading}>
+            <AppText variant="strong">{asset.nickname}</AppText>
+          </SplitRow>
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {joinDetails(t(`common.assetTypes.${asset.type}`), asset.model)}
+          </AppText>
+          {asset.address && (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {joinDetails(asset.address.line, asset.address.city)}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textMuted">
+            {asset.lastServiceAt === undefined
+              ? t('assets.notServiced')
+              : t('assets.lastServiceOn', {date: formatDate(asset.lastServiceAt, 'shortDate')})}
+          </AppText>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
+  details: {flex: 1},
+  heading: {marginBottom: spacing.xs},
+});

@@ -1,0 +1,3 @@
+export function BillDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookingAssetScreen() {
+  return null;
+}

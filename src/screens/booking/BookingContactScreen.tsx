@@ -1,0 +1,3 @@
+export function BookingContactScreen() {
+  return null;
+}

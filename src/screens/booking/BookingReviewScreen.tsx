@@ -1,0 +1,3 @@
+export function BookingReviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookingServiceScreen() {
+  return null;
+}

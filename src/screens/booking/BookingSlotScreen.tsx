@@ -1,0 +1,3 @@
+export function BookingSlotScreen() {
+  return null;
+}

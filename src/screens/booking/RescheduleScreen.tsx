@@ -1,0 +1,3 @@
+export function RescheduleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GiftCardListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationListScreen() {
+  return null;
+}

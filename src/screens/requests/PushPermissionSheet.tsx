@@ -1,0 +1,3 @@
+export function PushPermissionSheet() {
+  return null;
+}

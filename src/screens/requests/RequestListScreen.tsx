@@ -1,0 +1,3 @@
+export function RequestListScreen() {
+  return null;
+}

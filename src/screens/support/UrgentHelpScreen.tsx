@@ -1,0 +1,3 @@
+export function UrgentHelpScreen() {
+  return null;
+}
