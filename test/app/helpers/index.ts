@@ -1,0 +1,4 @@
+export * from './actions';
+export * from './firebase';
+export * from './network';
+export * from './renderApp';
