@@ -60,8 +60,8 @@ function createSections({provider, user, request, asset}: InvoiceSource): TextSe
   }
   if (request) {
     const lines = [
-      `${getServiceLabel(request)}, ${request.reference}`,
-      formatDate(provider, request.slotStart),
+      getServiceLabel(request),
+      `${request.reference}, ${formatDate(provider, request.slotStart)}`,
       getAssetNickname(request, asset),
       [asset?.brand, asset?.model].filter(Boolean).join(' '),
       asset?.serialNumber && `Serial number ${asset.serialNumber}`,

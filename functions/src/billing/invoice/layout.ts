@@ -1,3 +1,5 @@
+import {normalizePdfText} from './normalizePdfText';
+
 export const COLORS = {
   primary: '#0B63CE',
   primaryContainer: '#E3EFFD',
@@ -39,14 +41,17 @@ function applyStyle(
 /** Returns the height of the tallest cell after wrapping. */
 export function measureCells(pdf: PDFKit.PDFDocument, cells: Cell[]): number {
   const heights = cells.map(cell =>
-    applyStyle(pdf, cell).heightOfString(cell.text, {width: cell.width}),
+    applyStyle(pdf, cell).heightOfString(normalizePdfText(cell.text), {width: cell.width}),
   );
   return Math.max(0, ...heights);
 }
 
 /** Draws `cell` at `y` and moves `pdf.y` below it. */
 export function drawCell(pdf: PDFKit.PDFDocument, cell: Cell, y: number): void {
-  applyStyle(pdf, cell).text(cell.text, cell.x, y, {width: cell.width, align: cell.align});
+  applyStyle(pdf, cell).text(normalizePdfText(cell.text), cell.x, y, {
+    width: cell.width,
+    align: cell.align,
+  });
 }
 
 /** Draws `cells` side by side at `y` and moves `pdf.y` below the tallest. */
