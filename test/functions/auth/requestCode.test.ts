@@ -1,0 +1,101 @@
+import {DAY_MS, MINUTE_MS} from '@permea/domain';
+import {requestCode} from '../../../functions/src/auth/requestCode';
+import {adminFirestore} from '../../helpers/admin';
+import {createAuthUser, generateId} from '../../helpers/seed';
+import {createTestContext, setClock} from '../support/context';
+import {countOutcomes, expectErrorCode} from '../support/results';
+import {createUnreachableMailer, startMailServer} from '../support/servers';
+
+const NOW_MS = Date.parse('2027-03-01T12:00Z');
+
+let context, email, mailServer;
+
+beforeAll(async () => {
+  mailServer = await startMailServer();
+});
+afterAll(() => mailServer.stop());
+
+beforeEach(() => {
+  context = setClock(createTestContext(), NOW_MS);
+  email = `${generateId().toLowerCase()}@example.com`;
+});
+
+it('sends a 6-digit code by SMTP', async () => {
+  await requestCode({...context, mailer: mailServer.mailer}, {email});
+
+  expect(mailServer.messages).toMatchObject([
+    {to: [{address: email}], text: expect.stringMatching(/code is \d{6}\./)},
+  ]);
+});
+
+it('stores only a hash, an attempt count and an expiry', async () => {
+  await requestCode(context, {email});
+
+  const {docs} = await adminFirestore.collection('signInCodes').get();
+  expect(docs[0].data()).toEqual({
+    codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+    attemptCount: 0,
+    expiresAt: expect.objectContaining({seconds: expect.any(Number)}),
+  });
+});
+
+it('responds identically for a registered and an unregistered address', async () => {
+  const authUser = await createAuthUser();
+
+  const responses = [
+    await requestCode(context, {email: authUser.email}),
+    await requestCode(context, {email}),
+  ];
+
+  expect(responses).toEqual([undefined, undefined]);
+  expect(context.mailer.send).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  [29_999, {rate_limited: 1}],
+  [30_000, {success: 1}],
+])('answers a second request after %i ms with %j', async (delayMs, expectedOutcomes) => {
+  await requestCode(context, {email});
+
+  const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
+
+  expect(await countOutcomes([call])).toEqual(expectedOutcomes);
+});
+
+it.each([
+  [DAY_MS - 1, {rate_limited: 1}],
+  [DAY_MS, {success: 1}],
+])('answers an 11th request %i ms after the first with %j', async (delayMs, expectedOutcomes) => {
+  for (let index = 0; index < 10; index++) {
+    await requestCode(setClock(context, NOW_MS + index * MINUTE_MS), {email});
+  }
+
+  const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
+
+  expect(await countOutcomes([call])).toEqual(expectedOutcomes);
+});
+
+it('sends at most 100 codes an hour for one IP address', async () => {
+  const calls = Array.from({length: 101}, (_, index) =>
+    requestCode(context, {email: `${index}${email}`}),
+  );
+
+  expect(await countOutcomes(calls)).toEqual({success: 100, rate_limited: 1});
+});
+
+describe('when the SMTP server is down', () => {
+  it('rejects with mail_failed and logs the cause', async () => {
+    const mailer = await createUnreachableMailer();
+
+    await expectErrorCode(requestCode({...context, mailer}, {email}), 'mail_failed');
+
+    expect(context.logger.error).toHaveBeenCalledTimes(1);
+  });
+
+  it('allows an immediate retry', async () => {
+    context.mailer.send.mockRejectedValueOnce(new Error('ECONNREFUSED'));
+    await expectErrorCode(requestCode(context, {email}), 'mail_failed');
+
+    await expect(requestCode(context, {email})).resolves.toBeUndefined();
+  });
+});

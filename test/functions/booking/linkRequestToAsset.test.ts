@@ -1,0 +1,70 @@
+import {linkRequestToAsset} from '../../../functions/src/booking/linkRequestToAsset';
+import {getAsset, getRequest, seedAsset, seedRequest, updateDocument} from '../../helpers/seed';
+import {createTestContext} from '../support/context';
+
+const context = createTestContext();
+
+/** Seeds a request without the optional fields, whose asset points to another request. */
+async function seedBackOfficeRequest(fields) {
+  const request = await seedRequest({
+    userId: context.userId,
+    assetNickname: undefined,
+    assetType: undefined,
+    ...fields,
+  });
+  await updateDocument(`assets/${request.assetId}`, {latestRequestId: 'other-request'});
+  return request;
+}
+
+it('sets latestRequestId for an open request', async () => {
+  const request = await seedBackOfficeRequest({status: 'confirmed'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getAsset(request.assetId)).toMatchObject({latestRequestId: request.id});
+});
+
+it('keeps latestRequestId for a request that has closed', async () => {
+  const request = await seedBackOfficeRequest({status: 'cancelled'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getAsset(request.assetId)).toMatchObject({latestRequestId: 'other-request'});
+});
+
+it("copies the asset's nickname and type to the request", async () => {
+  const request = await seedBackOfficeRequest({status: 'completed'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getRequest(request.id)).toMatchObject({
+    assetNickname: 'Kitchen RO',
+    assetType: 'ro_system',
+  });
+});
+
+it("links nothing to another user's asset", async () => {
+  const asset = await seedAsset({userId: 'other-user'});
+  const request = await seedBackOfficeRequest({assetId: asset.id});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getRequest(request.id)).toEqual(request);
+  expect(await getAsset(asset.id)).toMatchObject({latestRequestId: 'other-request'});
+});
+
+it('does not recreate a deleted asset', async () => {
+  const request = await seedRequest({userId: context.userId, assetId: 'deleted-asset'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getAsset('deleted-asset')).toBeUndefined();
+});
+
+it('logs a malformed request and resolves, so that it is not retried', async () => {
+  const request = await seedBackOfficeRequest({serviceType: 'unknown'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(context.logger.error).toHaveBeenCalledWith(expect.stringContaining(request.id));
+});
