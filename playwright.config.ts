@@ -28,7 +28,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `vite build dev/preview --configLoader bundle && vite preview dev/preview --configLoader bundle --port ${port}`,
+    command: `vite build dev/preview && vite preview dev/preview --host ${LOCAL_HOST} --port ${port} --strictPort`,
     cwd: __dirname,
     url: baseURL,
   },

@@ -1,5 +1,4 @@
 import {defineConfig} from 'vite';
-import {LOCAL_HOST, PORTS} from '../settings.ts';
 
 // .web.js selects the libraries' own web builds.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -7,7 +6,6 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const mainFields = ['browser', 'module', 'main'];
 // react-native-calendars and react-native-toast-message publish JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
-const server = {host: LOCAL_HOST, port: PORTS.preview, strictPort: true};
 
 export default defineConfig(({mode}) => ({
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
@@ -23,6 +21,4 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
   },
-  server,
-  preview: server,
 }));
