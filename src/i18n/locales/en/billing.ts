@@ -1,1 +1,7 @@
-export const billing = {};
+export const billing = {
+  statuses: {
+    issued: 'Unpaid',
+    paid: 'Paid',
+    void: 'Void',
+  },
+};

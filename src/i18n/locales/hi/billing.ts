@@ -1,3 +1,9 @@
 import type {en} from '../en';
 
-export const billing: typeof en.billing = {};
+export const billing: typeof en.billing = {
+  statuses: {
+    issued: 'बकाया',
+    paid: 'भुगतान हुआ',
+    void: 'निरस्त',
+  },
+};
