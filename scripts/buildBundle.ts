@@ -22,6 +22,7 @@ export function buildBundle(platform: BundlePlatform, outputDirectory: string): 
       '--minify=true',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${path.resolve(outputDirectory, `${platform}-assets`)}`,
     ],
     {stdio: ['ignore', 'ignore', 'inherit']},
   );
