@@ -1,11 +1,25 @@
 import {notificationSchema} from '@permea/domain';
-import {collection, limit, onSnapshot, orderBy, query, where} from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  updateDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import type {PushMessage} from '../platform/PushClient';
 import {logError} from '../utils/logError';
 import type {FirebaseClients} from './firebase';
 import {PAGE_SIZE} from './queries/definitions';
 import {parseDocuments} from './queries/subscribeToQuery';
 import {subscribeToSession} from './session';
+import {waitForWrite} from './timeout';
+
+const WRITE_BATCH_SIZE = 200;
 
 type MessageListener = (message: PushMessage) => void;
 
@@ -63,4 +77,33 @@ export function subscribeToNewNotifications(
     unsubscribeFromSession();
     unsubscribeFromUser?.();
   };
+}
+
+/** Does not wait for the server: offline, the write stays pending until the connection returns. */
+export function markNotificationRead({firestore}: FirebaseClients, notificationId: string): void {
+  updateDoc(doc(firestore, 'notifications', notificationId), {read: true}).catch(error =>
+    logError(`Failed to mark notificationId ${notificationId} as read`, error),
+  );
+}
+
+/** Covers every unread notification of `userId`, including those that no list has loaded. */
+export async function markAllNotificationsRead(
+  firebase: FirebaseClients,
+  userId: string,
+): Promise<void> {
+  const {docs} = await getDocsFromServer(
+    query(
+      collection(firebase.firestore, 'notifications'),
+      where('userId', '==', userId),
+      where('read', '==', false),
+      limit(WRITE_BATCH_SIZE),
+    ),
+  );
+  const batch = writeBatch(firebase.firestore);
+  docs.forEach(({ref}) => batch.update(ref, {read: true}));
+  await waitForWrite(firebase, batch.commit());
+
+  if (docs.length === WRITE_BATCH_SIZE) {
+    await markAllNotificationsRead(firebase, userId);
+  }
 }
