@@ -29,6 +29,8 @@ export function HtmlView({html, accessibilityLabel, onLinkPress}: HtmlViewProps)
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       thirdPartyCookiesEnabled={false}
+      // The document applies the system font scale, which Android would apply a second time.
+      textZoom={100}
       style={styles.webView}
     />
   );

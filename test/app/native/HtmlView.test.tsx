@@ -22,6 +22,10 @@ it('renders the HTML with scripts, windows, link previews and third-party cookie
   });
 });
 
+it('does not scale the text of the document', () => {
+  expect(webViewProps.textZoom).toBe(100);
+});
+
 it.each(['about:blank', 'about:blank#checks'])('loads the document at %s', url => {
   expect(webViewProps.onShouldStartLoadWithRequest({url, navigationType: 'other'})).toBe(true);
   expect(onLinkPress).not.toHaveBeenCalled();

@@ -1,0 +1,30 @@
+import {escapeHtml} from 'xss';
+import {sanitizeHtml} from '../../utils/html';
+
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "style-src 'unsafe-inline'",
+  'img-src https: data:',
+  'font-src file:',
+  "base-uri 'none'",
+  "form-action 'none'",
+].join('; ');
+
+type DocumentParts = {title: string; subtitle: string; bodyHtml: string; css: string};
+
+/** Escapes `title` and `subtitle` and sanitises `bodyHtml`. Only `css` is trusted. */
+export function createArticleDocument({title, subtitle, bodyHtml, css}: DocumentParts): string {
+  return `<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <style>${css}</style>
+      </head>
+      <body>
+        <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></header>
+        <main>${sanitizeHtml(bodyHtml)}</main>
+      </body>
+    </html>`;
+}
