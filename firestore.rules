@@ -144,7 +144,8 @@ service cloud.firestore {
       allow get, delete: if isMissingDocument();
       allow read: if isOwner();
       allow create: if isUser(request.resource.data.userId)
-        && isValidNewAsset(request.resource.data);
+        && isValidNewAsset(request.resource.data)
+        && !exists(/databases/$(database)/documents/assetTombstones/$(assetId));
       allow update: if isOwner()
         && getChangedKeys().hasOnly(getEditableKeys())
         && hasValidFields(request.resource.data, getChangedKeys());

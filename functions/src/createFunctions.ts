@@ -1,9 +1,14 @@
 import {callableSchemas as schemas, type CallableName} from '@permea/domain';
-import {onDocumentCreated, onDocumentUpdated} from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentDeleted,
+  onDocumentUpdated,
+} from 'firebase-functions/firestore';
 import type {CallableRequest, HttpsFunction} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {cancelAccountDeletion, requestAccountDeletion} from './account/accountDeletion';
 import {registerPushToken, unregisterPushToken} from './account/pushTokens';
+import {createAssetTombstone} from './assets/createAssetTombstone';
 import {requestCode} from './auth/requestCode';
 import {verifyCode} from './auth/verifyCode';
 import {applyGiftCard} from './billing/applyGiftCard';
@@ -58,6 +63,9 @@ function createCallables(getContext: () => Context): Record<CallableName, HttpsF
 /** Events are delivered at least once and in any order, so every handler is idempotent. */
 function createTriggers(getContext: () => Context) {
   return {
+    onAssetDeleted: onDocumentDeleted({document: 'assets/{assetId}', retry: true}, event =>
+      createAssetTombstone(getContext(), event.params),
+    ),
     onRequestCreated: onDocumentCreated({document: 'requests/{requestId}', retry: true}, event =>
       linkRequestToAsset(getContext(), event.params),
     ),

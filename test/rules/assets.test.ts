@@ -94,6 +94,12 @@ describe('create', () => {
 
   it.each(NON_OWNERS)('is denied to %s', name => assertFails(createAsset({}, name)));
 
+  it('is denied for the id of a deleted asset', async () => {
+    await seedDocument('assetTombstones/asset-1', {});
+
+    await assertFails(createAsset({}));
+  });
+
   it.each(SAMPLE_CHARACTERS)('allows the longest form input made of %s', character =>
     assertSucceeds(createAsset(createLongestInput(character))),
   );
