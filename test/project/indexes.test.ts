@@ -1,0 +1,45 @@
+import {indexes} from '../../firestore.indexes.json';
+import * as definitions from '../../src/services/queries/definitions';
+
+// The emulator does not enforce composite indexes, so the constraints are inspected instead.
+jest.mock('firebase/firestore', () => ({
+  where: fieldPath => ({filterField: fieldPath}),
+  orderBy: (fieldPath, direction) => ({
+    fieldPath,
+    order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+  }),
+  limit: () => ({}),
+  Timestamp: {fromMillis: Number},
+}));
+
+/** The order of an index's equality fields does not matter. */
+function formatIndex(collectionPath, filterFields, {fieldPath, order}) {
+  return `${collectionPath}: ${filterFields.sort().join(', ')}; ${fieldPath} ${order}`;
+}
+
+function getRequiredIndex({collectionPath, constraints = []}) {
+  const sortField = constraints.find(constraint => constraint.order);
+  const filterFields = constraints
+    .map(({filterField}) => filterField)
+    .filter(field => field && field !== sortField?.fieldPath);
+  return sortField && filterFields.length > 0
+    ? formatIndex(collectionPath, filterFields, sortField)
+    : [];
+}
+
+const declaredIndexes = indexes.map(({collectionGroup, fields}) =>
+  formatIndex(
+    collectionGroup,
+    fields.slice(0, -1).map(field => field.fieldPath),
+    fields.at(-1),
+  ),
+);
+
+const requiredIndexes = Object.entries(definitions)
+  .filter(([name]) => /^get\w+Query$/.test(name))
+  .flatMap(([, getQuery]) => [getQuery('id'), getQuery('id', 'filterId')])
+  .flatMap(getRequiredIndex);
+
+it.each([...new Set(requiredIndexes)])('declares the index %s', requiredIndex => {
+  expect(declaredIndexes).toContain(requiredIndex);
+});
