@@ -38,6 +38,14 @@ export class AppPage {
     await this.page.goto('/');
   }
 
+  /** Relaunches on Home. The app's own files load even offline, as they do on a phone. */
+  async restart() {
+    await this.page.route(`${this.origin}/**`, async route =>
+      route.fulfill({response: await route.fetch()}),
+    );
+    await this.page.goto('/');
+  }
+
   getButton = (name: Name) => this.page.getByRole('button', {name, exact: true});
   getTab = (name: Name) => this.page.getByRole('tab', {name, exact: true});
   getRadio = (name: Name) => this.page.getByRole('radio', {name, exact: true});
@@ -54,6 +62,7 @@ export const test = baseTest.extend<{app: AppPage}>({
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
     await use(new AppPage(page, baseURL));
+    await page.unrouteAll({behavior: 'ignoreErrors'});
     expect(pageErrors).toEqual([]);
   },
 });

@@ -1,6 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {adminFirestore} from '../../helpers/admin';
-import {createTestUser, getAsset, seedAsset, seedRequest} from '../../helpers/seed';
+import {createTestUser, getAsset, getUserAssets, seedAsset, seedRequest} from '../../helpers/seed';
 import {fillField, pressButton, pressRadio, pressSwitch, renderApp} from '../helpers';
 
 let user;
@@ -11,9 +10,9 @@ beforeEach(async () => {
 
 function waitForStoredAsset() {
   return waitFor(async () => {
-    const {docs} = await adminFirestore.collection('assets').where('userId', '==', user.id).get();
-    expect(docs).toHaveLength(1);
-    return docs[0].data();
+    const assets = await getUserAssets(user.id);
+    expect(assets).toHaveLength(1);
+    return assets[0];
   });
 }
 

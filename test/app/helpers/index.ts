@@ -1,4 +1,6 @@
 export * from './actions';
+export * from './appState';
 export * from './firebase';
 export * from './network';
 export * from './renderApp';
+export * from './storage';

@@ -40,6 +40,10 @@ export function getStatusEvents(requestId: string) {
   return readQuery(statusEventSchema, events.orderBy('at'));
 }
 
+export function getUserAssets(userId: string) {
+  return readQuery(assetSchema, createOwnerQuery('assets', userId));
+}
+
 export function getUserRequests(userId: string) {
   return readQuery(serviceRequestSchema, createOwnerQuery('requests', userId));
 }
