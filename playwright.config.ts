@@ -1,10 +1,9 @@
 import {defineConfig} from '@playwright/test';
 import {PROVIDER} from './dev/seed/provider';
-import {LOCAL_HOST} from './dev/settings';
+import {LOCAL_HOST, PORTS} from './dev/settings';
 import {findChromium} from './dev/stack/findChromium';
 
-// Not the port of `npm run dev`, so that the tests can also run against its emulators.
-const port = Number(process.env.TEST_PREVIEW_PORT ?? 4173);
+const port = Number(process.env.TEST_PREVIEW_PORT ?? PORTS.testPreview);
 const baseURL = `http://${LOCAL_HOST}:${port}`;
 
 export default defineConfig({

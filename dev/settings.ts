@@ -13,4 +13,6 @@ export const PORTS = {
   smtp: 2525,
   metro: 8081,
   preview: 5173,
+  // Separate, so that the browser tests can run beside `npm run dev`.
+  testPreview: 4173,
 } as const;

@@ -63,10 +63,12 @@ async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
 }
 
 /** Writes made by `callback` fire no Firestore trigger. */
-export async function runWithTriggersDisabled(callback: () => Promise<void>): Promise<void> {
+export async function runWithTriggersDisabled<Result>(
+  callback: () => Promise<Result>,
+): Promise<Result> {
   await setTriggersEnabled(false);
   try {
-    await callback();
+    return await callback();
   } finally {
     await setTriggersEnabled(true);
   }
