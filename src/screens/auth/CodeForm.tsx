@@ -1,0 +1,70 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {SIGN_IN_CODE_LENGTH, signInCodeSchema, type CallableOutput} from '@permea/domain';
+import {useRef} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {Button} from '../../components/controls/Button';
+import {useDependencies} from '../../platform/dependencies';
+import {signInWithToken} from '../../services/auth';
+import {callFunction} from '../../services/callables';
+import {CodeField} from './CodeField';
+import {createFieldErrorHandler, useAuthAction} from './useAuthAction';
+
+// After this many wrong codes, verifyCode answers invalid_code to the correct one too.
+const MAX_ATTEMPT_COUNT = 5;
+
+const formSchema = z.object({code: signInCodeSchema});
+
+type Props = {email: string; onPasswordRemoved: (customToken: string) => void};
+
+export function CodeForm({email, onPasswordRemoved}: Props) {
+  const {t} = useTranslation();
+  const {firebase} = useDependencies();
+  const form = useForm({
+    defaultValues: {code: ''},
+    resolver: zodResolver(formSchema),
+    reValidateMode: 'onSubmit',
+  });
+  const verificationRef = useRef<CallableOutput<'verifyCode'>>(undefined);
+  const failedAttemptCountRef = useRef(0);
+  const showCodeError = createFieldErrorHandler(form, 'code');
+
+  async function signInWithCode({code}: {code: string}): Promise<void> {
+    // A code works once, so a retry after a failed sign-in reuses the token.
+    verificationRef.current ??= await callFunction(firebase, 'verifyCode', {email, code});
+    const {customToken, isPasswordRemoved} = verificationRef.current;
+    if (isPasswordRemoved) {
+      onPasswordRemoved(customToken);
+    } else {
+      await signInWithToken(firebase, customToken);
+    }
+  }
+
+  const submitCode = useAuthAction(() => form.handleSubmit(signInWithCode)(), {
+    invalid_code(message) {
+      failedAttemptCountRef.current += 1;
+      const isCodeLocked = failedAttemptCountRef.current >= MAX_ATTEMPT_COUNT;
+      showCodeError(isCodeLocked ? t('auth.code.tooManyAttempts') : message);
+    },
+    account_disabled: showCodeError,
+  });
+
+  function handleCodeChange(code: string): void {
+    form.clearErrors();
+    if (code.length === SIGN_IN_CODE_LENGTH) {
+      submitCode.run();
+    }
+  }
+
+  return (
+    <>
+      <CodeField control={form.control} onChange={handleCodeChange} />
+      <Button
+        label={t('auth.code.submit')}
+        isBusy={submitCode.isPending}
+        onPress={submitCode.run}
+      />
+    </>
+  );
+}
