@@ -1,5 +1,5 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, type CSSProperties} from 'react';
 import type {PdfViewProps} from '../../src/platform/componentProps';
 import {readFile} from './fileClient';
 
@@ -41,7 +41,16 @@ export function PdfView({path, accessibilityLabel, backgroundColor, onError}: Pd
       role="document"
       aria-label={accessibilityLabel}
       tabIndex={0}
-      style={{flex: 1, overflowY: 'auto', backgroundColor}}
+      style={{...containerStyle, backgroundColor}}
     />
   );
 }
+
+const containerStyle: CSSProperties = {
+  flex: 1,
+  display: 'grid',
+  alignContent: 'start',
+  gap: 12,
+  padding: 12,
+  overflowY: 'auto',
+};

@@ -1,4 +1,4 @@
-import type {Bill} from '@permea/domain';
+import type {AssetType, Bill} from '@permea/domain';
 import {useMemo} from 'react';
 import {
   getBillQuery,
@@ -37,9 +37,15 @@ export function useBill(billId: string): QueryResult<Bill | null> {
   return useCachedDocument(useMemo(() => getBillQuery(billId), [billId]));
 }
 
-/** Both fields are undefined until the bill's request has loaded. */
-export function useBillSubject(bill: Bill): {nickname?: string; reference?: string} {
+type BillSubject = {nickname?: string; assetType?: AssetType; reference?: string};
+
+/** Each field is undefined until the bill's request has loaded. */
+export function useBillSubject(bill: Bill): BillSubject {
   const request = useRequest(bill.requestId).data;
   const asset = useAsset(request?.assetId).data;
-  return {nickname: asset?.nickname ?? request?.assetNickname, reference: request?.reference};
+  return {
+    nickname: asset?.nickname ?? request?.assetNickname,
+    assetType: asset?.type ?? request?.assetType,
+    reference: request?.reference,
+  };
 }

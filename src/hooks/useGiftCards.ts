@@ -6,9 +6,15 @@ import {useCachedQuery, type QueryResult} from './useCachedQuery';
 import {useToday} from './useClock';
 import {useSession} from './useSession';
 
+function sortByExpiry(giftCards: GiftCard[]): GiftCard[] {
+  return [...giftCards].sort((first, second) => first.expiresAt.localeCompare(second.expiresAt));
+}
+
+/** Earliest expiry first. */
 export function useGiftCards(): QueryResult<GiftCard[]> {
   const {userId} = useSession();
-  return useCachedQuery(useMemo(() => getGiftCardsQuery(userId), [userId]));
+  const result = useCachedQuery(useMemo(() => getGiftCardsQuery(userId), [userId]));
+  return {...result, data: result.data && sortByExpiry(result.data)};
 }
 
 /** Returns the active cards' balance per currency, such as `$35.00 + €10.00`, or `''` with no active card. */

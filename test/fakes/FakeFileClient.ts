@@ -2,8 +2,8 @@ import type {FileClient} from '../../src/platform/FileClient';
 
 export class FakeFileClient implements FileClient {
   files = new Map<string, Buffer>();
-  /** The body of each URL. A download of any other URL rejects. */
-  responses = new Map<string, string>();
+  /** The body of each URL, or the error with which its download rejects. Any other URL is a 404. */
+  responses = new Map<string, string | Error>();
   sharedFiles: {path: string; mimeType: string; content: string | undefined}[] = [];
 
   async hasFile(path: string) {
@@ -15,11 +15,11 @@ export class FakeFileClient implements FileClient {
   }
 
   async downloadFile(path: string, url: string) {
-    const body = this.responses.get(url);
-    if (body === undefined) {
-      throw new Error(`url ${url} returned status 404`);
+    const response = this.responses.get(url) ?? new Error(`url ${url} returned status 404`);
+    if (response instanceof Error) {
+      throw response;
     }
-    this.files.set(path, Buffer.from(body));
+    this.files.set(path, Buffer.from(response));
   }
 
   async readFileHeader(path: string, byteCount: number) {

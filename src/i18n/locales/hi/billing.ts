@@ -1,9 +1,73 @@
 import type {en} from '../en';
 
 export const billing: typeof en.billing = {
+  title: 'बिल',
   statuses: {
     issued: 'बकाया',
     paid: 'भुगतान हुआ',
     void: 'निरस्त',
+  },
+  totalLabels: {
+    issued: 'कुल देय राशि',
+    paid: 'कुल भुगतान',
+    void: 'निरस्त राशि',
+  },
+  totalAfterGiftCards: 'गिफ़्ट कार्ड के बाद कुल राशि',
+  issuedOn: '{{date}} को जारी',
+  breakdown: {
+    serviceCharge: 'सर्विस शुल्क',
+    distanceFee: 'दूरी शुल्क ({{distanceKm}} किमी)',
+    subtotal: 'उप-योग',
+    tax: 'टैक्स ({{taxRate}})',
+    giftCardApplied: 'गिफ़्ट कार्ड से भुगतान',
+    total: 'कुल',
+  },
+  notes: {
+    howToPay: 'भुगतान कैसे करें',
+    noInstructions: 'अपने तकनीशियन या सर्विस टीम से पूछें।',
+    paidTitle: 'पूरा भुगतान हो गया',
+    paidMessage: 'धन्यवाद। अब कुछ बकाया नहीं है।',
+    voidTitle: 'यह बिल निरस्त कर दिया गया है',
+    voidMessage: 'कुछ बकाया नहीं है। गिफ़्ट कार्ड से दी गई राशि कार्ड में वापस जाती है।',
+  },
+  applyGiftCard: 'गिफ़्ट कार्ड लगाएँ',
+  openInvoice: 'इनवॉइस खोलें',
+  apply: {
+    amountDue: 'इस बिल पर {{amount}} बकाया है।',
+    coverage: '{{amount}} चुकाएगा',
+    balance: 'बैलेंस {{amount}}',
+    reasons: {
+      gift_card_expired: 'अवधि समाप्त',
+      gift_card_used_up: 'बैलेंस नहीं बचा',
+      currency_mismatch: 'कार्ड {{cardCurrency}} में है, पर बिल {{billCurrency}} में',
+    },
+    enterCode: 'नया कोड डालें',
+    chooseCard: 'अपने कार्ड पर लौटें',
+    remainingAmount: 'इसके बाद बकाया',
+    confirm: '{{amount}} लगाएँ',
+    success: 'आपके गिफ़्ट कार्ड से {{amount}} का भुगतान हुआ।',
+    offline: 'गिफ़्ट कार्ड लगाने के लिए इंटरनेट से जुड़ें।',
+  },
+  list: {
+    title: 'बिल',
+    emptyTitle: 'अभी कोई बिल नहीं',
+    emptyMessage: 'विज़िट के बाद उसका बिल और इनवॉइस यहाँ मिलेंगे।',
+  },
+  export: {
+    open: 'एक्सपोर्ट',
+    title: 'बिल एक्सपोर्ट करें',
+    message: 'साल चुनें। आपको CSV फ़ाइल मिलेगी, जिसमें हर बिल की एक पंक्ति होगी और जो Excel में खुलती है।',
+    year: '{{year}} एक्सपोर्ट करें',
+    offline: 'बिल एक्सपोर्ट करने के लिए इंटरनेट से जुड़ें।',
+  },
+  invoice: {
+    title: 'इनवॉइस',
+    document: 'इनवॉइस PDF',
+    downloading: 'आपका इनवॉइस आ रहा है…',
+    share: 'इनवॉइस शेयर करें',
+    errorTitle: 'यह इनवॉइस खुल नहीं सका',
+    unreadable: 'फ़ाइल पढ़ी नहीं जा सकी। दोबारा डाउनलोड करने के लिए फिर से कोशिश करें।',
+    offlineTitle: 'यह इनवॉइस अभी सेव नहीं है',
+    offlineMessage: 'इंटरनेट से जुड़ते ही यह डाउनलोड हो जाएगा। उसके बाद यह ऑफ़लाइन भी खुलेगा।',
   },
 };
