@@ -1,6 +1,19 @@
 import type {ServiceType} from '@permea/domain';
-import {selectBookingAsset, updateBookingDraft} from '../store/bookingDraft';
-import {useAppNavigation} from './useAppNavigation';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import type {BookingOptions} from '../navigation/routes';
+import {
+  hasTypedText,
+  isDraftResumable,
+  readBookingDraft,
+  removeBookingDraft,
+  updateBookingDraft,
+  type BookingDraft,
+} from '../store/bookingDraft';
+import {useAssets} from './useAssets';
+import {getStepsThrough, useBookingNavigation, type BookingStepName} from './useBookingNavigation';
+import {useCommittedRequestId} from './useCommittedRequestId';
+import {useOpenRequests} from './useRequests';
 
 type BookingEntryPoints = {
   /** Opens step 1, or step 2 when `assetId` is given. */
@@ -11,15 +24,82 @@ type BookingEntryPoints = {
   resumeBooking: () => void;
 };
 
+function getFirstIncompleteStep({assetId, serviceType, slotId}: BookingDraft): BookingStepName {
+  if (assetId === undefined) {
+    return 'BookingAsset';
+  }
+  if (serviceType === undefined) {
+    return 'BookingService';
+  }
+  return slotId === undefined ? 'BookingSlot' : 'BookingReview';
+}
+
+function isSameBooking(draft: BookingDraft, options: BookingOptions): boolean {
+  const {assetId = draft.assetId, serviceType = draft.serviceType} = options;
+  return assetId === draft.assetId && serviceType === draft.serviceType;
+}
+
+/** Returns a function that replaces the draft, without asking, and opens the new booking. */
+export function useOpenNewBooking(): (options: BookingOptions) => void {
+  const {openSteps} = useBookingNavigation();
+  const assets = useAssets().data;
+  const openRequests = useOpenRequests().data;
+
+  return ({assetId, serviceType, isQuick}) => {
+    const soleAsset = assets?.length === 1 ? assets[0] : undefined;
+    removeBookingDraft();
+    updateBookingDraft({
+      assetId: assetId ?? soleAsset?.id,
+      serviceType,
+      isEarliestSlotRequested: isQuick,
+    });
+
+    // Step 1 explains an open request and links to it.
+    if (assetId === undefined || openRequests?.some(request => request.assetId === assetId)) {
+      openSteps(['BookingAsset']);
+    } else {
+      openSteps([isQuick ? 'BookingReview' : 'BookingService']);
+    }
+  };
+}
+
+/** A draft outlives its booking when the app closes before the server's response. */
+function useCommittedDraftCleanup(): void {
+  const committedRequestId = useCommittedRequestId();
+  useFocusEffect(
+    useCallback(() => {
+      if (committedRequestId !== undefined) {
+        removeBookingDraft();
+      }
+    }, [committedRequestId]),
+  );
+}
+
+/** A start resumes a draft of the same booking, and asks before it replaces one with typed text. */
 export function useStartBooking(): BookingEntryPoints {
-  const navigation = useAppNavigation();
+  const {openSteps} = useBookingNavigation();
+  const openNewBooking = useOpenNewBooking();
+  useCommittedDraftCleanup();
+
+  function resumeBooking(): void {
+    openSteps(getStepsThrough(getFirstIncompleteStep(readBookingDraft())), {isRestored: true});
+  }
+
+  function startBooking(options: BookingOptions = {}): void {
+    const draft = readBookingDraft();
+    if (isDraftResumable(draft) && isSameBooking(draft, options)) {
+      resumeBooking();
+    } else if (hasTypedText(draft)) {
+      openSteps(['BookingAsset'], {isRestored: true, replacement: options});
+    } else {
+      openNewBooking(options);
+    }
+  }
+
   return {
-    startBooking: () => navigation.navigate('BookingAsset'),
-    startQuickBooking(assetId, serviceType) {
-      selectBookingAsset(assetId);
-      updateBookingDraft({serviceType});
-      navigation.navigate('BookingReview');
-    },
-    resumeBooking: () => navigation.navigate('BookingAsset'),
+    startBooking,
+    startQuickBooking: (assetId, serviceType) =>
+      startBooking({assetId, serviceType, isQuick: true}),
+    resumeBooking,
   };
 }

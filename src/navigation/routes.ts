@@ -1,3 +1,4 @@
+import type {ServiceType} from '@permea/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -16,19 +17,28 @@ export type TabParamList = {
   Support: undefined;
 };
 
-/** `isEditing` marks a step that was opened from the review step and returns to it. */
-type BookingStepParams = {isEditing?: boolean} | undefined;
+/** What a new booking starts with. `isQuick` skips to the review step. */
+export type BookingOptions = {assetId?: string; serviceType?: ServiceType; isQuick?: boolean};
+
+export type BookingStepParams = {
+  /** The step was opened from the review step and returns to it. */
+  isEditing?: boolean;
+  /** The step shows a draft from an earlier visit. */
+  isRestored?: boolean;
+  /** The booking that replaces the draft if the user agrees. */
+  replacement?: BookingOptions;
+};
 
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AssetDetail: {assetId: string};
   AssetAdd: {isForBooking?: boolean} | undefined;
   AssetEdit: {assetId: string};
-  BookingAsset: BookingStepParams;
-  BookingService: BookingStepParams;
-  BookingSlot: BookingStepParams;
-  BookingContact: BookingStepParams;
-  BookingReview: undefined;
+  BookingAsset: BookingStepParams | undefined;
+  BookingService: BookingStepParams | undefined;
+  BookingSlot: BookingStepParams | undefined;
+  BookingContact: BookingStepParams | undefined;
+  BookingReview: BookingStepParams | undefined;
   RequestDetail: {requestId: string; isJustBooked?: boolean};
   Reschedule: {requestId: string};
   BillList: undefined;

@@ -1,3 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {selectBookingSlot} from '../../store/bookingDraft';
+import {BookingStep} from './BookingStep';
+import {SlotIssueBanner} from './SlotIssueBanner';
+import {SlotPicker} from './SlotPicker';
+import {StepFooter} from './StepFooter';
+import {StepHeading} from './StepHeading';
+import {useBooking} from './useBooking';
+import {useOpenNextStep} from './useOpenNextStep';
+
 export function BookingSlotScreen() {
-  return null;
+  const {t} = useTranslation();
+  const {slot, slotIssue} = useBooking();
+  const openNextStep = useOpenNextStep('BookingContact');
+
+  return (
+    <BookingStep>
+      <SlotPicker
+        header={<StepHeading title={t('booking.slot.title')} />}
+        selectedSlot={slot}
+        onSelect={selectBookingSlot}
+      />
+      <StepFooter isDisabled={slot === undefined || slotIssue !== undefined} onPress={openNextStep}>
+        {slotIssue && <SlotIssueBanner issue={slotIssue} />}
+      </StepFooter>
+    </BookingStep>
+  );
 }

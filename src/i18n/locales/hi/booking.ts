@@ -1,3 +1,87 @@
 import type {en} from '../en';
 
-export const booking: typeof en.booking = {};
+export const booking: typeof en.booking = {
+  step: 'चरण {{stepNumber}}/{{stepCount}}',
+  continue: 'आगे बढ़ें',
+  draft: {
+    restored: 'आपकी बुकिंग सहेजी हुई है।',
+    startOver: 'फिर से शुरू करें',
+    replaceTitle: 'अधूरी बुकिंग हटा दें?',
+    replaceMessage: 'नई बुकिंग शुरू करने पर इसमें भरी गई सारी जानकारी हट जाएगी।',
+    replace: 'हटाकर नई शुरू करें',
+    keep: 'यही बुकिंग रखें',
+    leaveTitle: 'इस बुकिंग से बाहर जाएँ?',
+    leaveMessage: 'आप चाहें तो इसे बाद में पूरा कर सकते हैं।',
+    finishLater: 'बाद में पूरी करें',
+    discard: 'बुकिंग हटाएँ',
+  },
+  asset: {
+    title: 'कौन-सा उपकरण?',
+    selected: 'चुना गया: {{nickname}}',
+    deleted: 'आपका चुना हुआ उपकरण हटा दिया गया है। कोई दूसरा चुनें।',
+  },
+  service: {
+    title: 'क्या काम करवाना है?',
+    description: 'समस्या बताएँ',
+    descriptionPlaceholder: 'जो भी तकनीशियन को पता होना चाहिए',
+  },
+  slot: {
+    title: 'कौन-सा समय ठीक रहेगा?',
+    lastOne: 'बस एक जगह बची है',
+    disabledReasons: {
+      slot_full: 'पूरा भर चुका है',
+      slot_out_of_range: '24 घंटे से कम बचे हैं',
+      current: 'आपका मौजूदा समय',
+    },
+    missing: 'वह समय अब उपलब्ध नहीं है',
+    chooseAnother: 'कोई दूसरा समय चुनें।',
+    emptyTitle: 'कोई समय उपलब्ध नहीं',
+    emptyMessage: 'अगले 60 दिनों में कोई समय खाली नहीं है। कुछ समय बाद फिर देखें, या ज़रूरी हो तो हमसे संपर्क करें।',
+    contactUs: 'हमसे संपर्क करें',
+  },
+  calendar: {
+    previousMonth: 'पिछला महीना',
+    nextMonth: 'अगला महीना',
+    weekdays: {
+      mon: 'सोम',
+      tue: 'मंगल',
+      wed: 'बुध',
+      thu: 'गुरु',
+      fri: 'शुक्र',
+      sat: 'शनि',
+      sun: 'रवि',
+    },
+  },
+  contact: {
+    title: 'हम कहाँ आएँ?',
+    pinIncluded: 'इस पते के साथ आपकी लोकेशन भी भेजी जाएगी।',
+    phone: 'संपर्क के लिए फ़ोन',
+    phoneHint: 'इस विज़िट के लिए इसी नंबर पर कॉल आएगी।',
+    note: 'यहाँ किए गए बदलाव सिर्फ़ इसी विज़िट के लिए हैं।',
+  },
+  review: {
+    title: 'सब सही है?',
+    change: 'बदलें',
+    changeLabels: {
+      BookingAsset: 'उपकरण बदलें',
+      BookingService: 'सर्विस बदलें',
+      BookingSlot: 'तारीख और समय बदलें',
+      BookingContact: 'पता और फ़ोन बदलें',
+    },
+    dateAndTime: 'तारीख और समय',
+    slotLoading: 'उपलब्ध समय का इंतज़ार है',
+    slotsFailed: 'उपलब्ध समय लोड नहीं हो सके।',
+    note: 'पुष्टि होते ही हम आपको बताएँगे। काम शुरू होने तक आप समय बदल सकते हैं या रद्द कर सकते हैं।',
+    submit: 'अनुरोध भेजें',
+    bookedBeforeEdit: 'आपका अनुरोध हमें पहले ही मिल चुका था, इसलिए बाद के बदलाव उसमें शामिल नहीं हैं।',
+  },
+  reschedule: {
+    title: 'समय बदलें',
+    currentTime: 'मौजूदा समय: {{date}}, {{time}}',
+    note: 'हमें आपकी विज़िट की पुष्टि फिर से करनी होगी।',
+    submit: 'नया समय तय करें',
+    offline: 'समय बदलने के लिए इंटरनेट से जुड़ें।',
+    done: 'आपकी विज़िट का समय बदल दिया गया है।',
+    closedTitle: 'अब समय नहीं बदल सकता',
+  },
+};

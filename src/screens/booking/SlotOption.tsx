@@ -1,0 +1,49 @@
+import {getRemainingCapacity, type Slot} from '@permea/domain';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {RadioCard} from '../../components/controls/RadioCard';
+import {AppText} from '../../components/display/AppText';
+import {useNow} from '../../hooks/useClock';
+import {useDateFormatter} from '../../hooks/useDateFormatter';
+import {spacing} from '../../theme/metrics';
+import {getSlotErrorCode} from './slotAvailability';
+
+const MIN_WIDTH = 156;
+
+type Props = {slot: Slot; isSelected: boolean; isCurrent: boolean; onPress: () => void};
+
+export function SlotOption({slot, isSelected, isCurrent, onPress}: Props) {
+  const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  const {formatTimeRange} = useDateFormatter();
+  const nowMs = useNow();
+  const disabledReason = isCurrent ? 'current' : getSlotErrorCode(slot, nowMs);
+  const isDisabled = disabledReason !== undefined;
+
+  return (
+    <RadioCard
+      isSelected={isSelected && !isDisabled}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.option, {flexBasis: MIN_WIDTH * fontScale}]}
+    >
+      <AppText weight={500} color={isDisabled ? 'neutral' : 'text'} align="center">
+        {formatTimeRange(slot.start, slot.end)}
+      </AppText>
+      {isDisabled && (
+        <AppText variant="caption" color="neutral" align="center">
+          {t(`booking.slot.disabledReasons.${disabledReason}`)}
+        </AppText>
+      )}
+      {!isDisabled && getRemainingCapacity(slot) === 1 && (
+        <AppText variant="caption" color="warning" align="center">
+          {t('booking.slot.lastOne')}
+        </AppText>
+      )}
+    </RadioCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {flexGrow: 1, flexShrink: 1, minHeight: 59, paddingHorizontal: spacing.xs},
+});
