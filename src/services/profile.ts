@@ -1,7 +1,7 @@
 import type {Language, ProfileInput, User} from '@permea/domain';
 import {
   doc,
-  getDocFromServer,
+  getDocFromCache,
   runTransaction,
   serverTimestamp,
   updateDoc,
@@ -53,7 +53,7 @@ export function updateProfile(
   return waitForWrite(firebase, updateDoc(getProfileReference(firebase, userId), changes));
 }
 
-/** Also resolves when the response is lost after the server has set `deletionRequestedAt`. */
+/** Also resolves when the response is lost but the profile's listener has `deletionRequestedAt`. */
 export async function requestAccountDeletion(
   firebase: FirebaseClients,
   userId: string,
@@ -61,7 +61,7 @@ export async function requestAccountDeletion(
   try {
     await callFunction(firebase, 'requestAccountDeletion', undefined);
   } catch (error) {
-    const profile = await getDocFromServer(getProfileReference(firebase, userId));
+    const profile = await getDocFromCache(getProfileReference(firebase, userId));
     if (!profile.get('deletionRequestedAt')) {
       throw error;
     }

@@ -36,7 +36,9 @@ export function ContactCard({onEdit}: Props) {
             <AppText variant="heading" numberOfLines={2}>
               {fullName}
             </AppText>
-            <AppText color="textMuted">{email}</AppText>
+            <AppText color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </AppText>
           </View>
         </View>
       </SplitRow>

@@ -58,6 +58,9 @@ export function ProfileSetupScreen() {
             {t('profile.setup.title')}
           </AppText>
           <AppText color="textMuted">{t('profile.setup.message')}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('profile.setup.account', {email: session.email})}
+          </AppText>
         </View>
       </ProfileForm>
     </Screen>

@@ -20,7 +20,8 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: 'Book visits, follow them and keep your bills in one place.',
+    message:
+      'Book service for your water equipment, follow each visit and keep your bills in one place.',
     passwordHint: 'At least {{minLength}} characters.',
     submit: 'Create account',
     agreement: 'By creating an account, you agree to the following from {{providerName}}:',

@@ -7,6 +7,7 @@ export const profile = {
   setup: {
     title: 'Set up your profile',
     message: 'So that our technician can find you and call ahead.',
+    account: 'Signed in as {{email}}',
     submit: 'Save and continue',
   },
   form: {
@@ -36,7 +37,7 @@ export const profile = {
   verification: {
     title: 'Verify your e-mail',
     message: 'Open the link we sent you to get reminders and updates by e-mail.',
-    resend: 'Send the link again',
+    resend: 'Resend',
     sent: 'We sent a link to {{email}}.',
   },
   preferences: {

@@ -9,6 +9,7 @@ export const profile: typeof en.profile = {
   setup: {
     title: 'अपनी प्रोफ़ाइल बनाएँ',
     message: 'ताकि हमारे तकनीशियन आप तक पहुँच सकें और पहले फ़ोन कर सकें।',
+    account: '{{email}} से साइन इन हैं',
     submit: 'सहेजें और आगे बढ़ें',
   },
   form: {
@@ -36,7 +37,7 @@ export const profile: typeof en.profile = {
   verification: {
     title: 'ई-मेल की पुष्टि करें',
     message: 'ई-मेल पर रिमाइंडर और अपडेट पाने के लिए हमारा भेजा लिंक खोलें।',
-    resend: 'लिंक फिर भेजें',
+    resend: 'फिर भेजें',
     sent: 'हमने {{email}} पर लिंक भेज दिया है।',
   },
   preferences: {
