@@ -31,9 +31,10 @@ export function goOnline() {
 
 export async function resetNetwork() {
   globalThis.fetch = originalFetch;
-  isConnected = true;
-  await disableNetwork(firebase.firestore);
-  await enableNetwork(firebase.firestore);
+  if (!isConnected) {
+    isConnected = true;
+    await enableNetwork(firebase.firestore);
+  }
 }
 
 /** Answers the next request to the callable `name` with `handler`, which may forward it. */

@@ -1,0 +1,182 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import {adminFirestore} from '../../helpers/admin';
+import {
+  createTestUser,
+  getAsset,
+  getUserAssets,
+  seedAsset,
+  seedRequest,
+  updateDocument,
+} from '../../helpers/seed';
+import {
+  fillField,
+  goOffline,
+  goOnline,
+  pressButton,
+  pressRadio,
+  pressTab,
+  renderApp,
+  restartApp,
+} from '../helpers';
+
+let user;
+let asset;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  asset = await seedAsset({userId: user.id, nickname: 'Kitchen RO'});
+  await renderApp(user, {name: 'Assets'});
+  await screen.findByText('Kitchen RO');
+  await goOffline();
+});
+
+async function addAsset(nickname) {
+  await pressButton('Add asset');
+  await pressRadio('Skid');
+  await fillField('Nickname', nickname);
+  await pressButton('Save asset');
+  await screen.findByText(nickname);
+}
+
+async function openEditForm(nickname) {
+  await pressButton(new RegExp(nickname));
+  await pressButton('Edit asset');
+}
+
+async function editModel(nickname, model) {
+  await openEditForm(nickname);
+  await fillField('Model', model);
+  await pressButton('Save asset');
+  await screen.findByLabelText('Search assets');
+}
+
+async function deleteAsset(nickname) {
+  await openEditForm(nickname);
+  await pressButton('Delete asset');
+  await pressButton('Delete');
+}
+
+const getQueueKey = () => `user/${user.id}/assetQueue`;
+
+async function flushQueue() {
+  goOnline();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(getQueueKey())).toContain('"pendingMutations":[]'),
+  );
+}
+
+/** Flushes the queue, runs `beforeReplay`, and restarts as if the app had died before any acknowledgement. */
+async function replayQueue(beforeReplay = async () => {}) {
+  const storedQueue = await AsyncStorage.getItem(getQueueKey());
+  await flushQueue();
+  await beforeReplay();
+  await AsyncStorage.setItem(getQueueKey(), storedQueue);
+  await restartApp();
+  await flushQueue();
+}
+
+async function findStoredAssets(nickname) {
+  return (await getUserAssets(user.id)).filter(stored => stored.nickname === nickname);
+}
+
+it('shows an asset that was added offline as not synced, also after a restart', async () => {
+  await addAsset('Plant skid');
+
+  await restartApp();
+  await pressTab('Assets');
+
+  expect(await screen.findByRole('button', {name: /Plant skid/})).toHaveTextContent(/Not synced/);
+});
+
+it('hides an asset that was deleted offline', async () => {
+  await deleteAsset('Kitchen RO');
+
+  expect(await screen.findByText('Add your first asset to book a service')).toBeOnTheScreen();
+});
+
+it('sends the mutations in order on reconnect', async () => {
+  await addAsset('Plant skid');
+  await editModel('Plant skid', 'First');
+  await editModel('Plant skid', 'Second');
+  await deleteAsset('Kitchen RO');
+
+  await flushQueue();
+
+  expect(await getUserAssets(user.id)).toMatchObject([{nickname: 'Plant skid', model: 'Second'}]);
+});
+
+it('duplicates nothing when a create is replayed', async () => {
+  await addAsset('Plant skid');
+
+  await replayQueue();
+
+  expect(await findStoredAssets('Plant skid')).toHaveLength(1);
+  expect(await AsyncStorage.getItem(getQueueKey())).toContain('"rejectedMutations":[]');
+});
+
+it('does not recreate an asset that was deleted before its create is replayed', async () => {
+  await addAsset('Plant skid');
+
+  await replayQueue(async () => {
+    const [{id}] = await findStoredAssets('Plant skid');
+    await adminFirestore.doc(`assets/${id}`).delete();
+    await waitFor(async () =>
+      expect((await adminFirestore.doc(`assetTombstones/${id}`).get()).exists).toBe(true),
+    );
+  });
+
+  expect(await findStoredAssets('Plant skid')).toEqual([]);
+});
+
+it("keeps another device's edit to a different field", async () => {
+  await editModel('Kitchen RO', 'PureFlow 700');
+  await updateDocument(`assets/${asset.id}`, {brand: 'Northfield'});
+
+  await flushQueue();
+
+  expect(await getAsset(asset.id)).toMatchObject({model: 'PureFlow 700', brand: 'Northfield'});
+});
+
+describe('a delete of an asset that has since been booked', () => {
+  beforeEach(async () => {
+    await deleteAsset('Kitchen RO');
+    await seedRequest({userId: user.id, assetId: asset.id});
+  });
+
+  it('restores the asset and tells the user', async () => {
+    await flushQueue();
+
+    expect(await screen.findByText('Kitchen RO')).toBeOnTheScreen();
+    expect(screen.getAllByText(/Kitchen RO was not deleted/)[0]).toBeOnTheScreen();
+  });
+
+  it('does not block the next mutation', async () => {
+    await addAsset('Plant skid');
+
+    await flushQueue();
+
+    expect(await findStoredAssets('Plant skid')).toHaveLength(1);
+  });
+});
+
+describe('an edit of an asset that was deleted elsewhere', () => {
+  beforeEach(async () => {
+    await editModel('Kitchen RO', 'PureFlow 700');
+    await adminFirestore.doc(`assets/${asset.id}`).delete();
+    await flushQueue();
+  });
+
+  it('does not recreate the asset', async () => {
+    expect(await getUserAssets(user.id)).toEqual([]);
+  });
+
+  it('can be saved as a new asset', async () => {
+    await pressButton('Save as new asset');
+    await flushQueue();
+
+    expect(await getUserAssets(user.id)).toMatchObject([
+      {nickname: 'Kitchen RO', model: 'PureFlow 700'},
+    ]);
+  });
+});

@@ -1,0 +1,175 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {createTestUser, getAsset, getUserAssets, generateId, seedRequest} from '../../helpers/seed';
+import {
+  device,
+  expireSession,
+  fillField,
+  firebase,
+  goOffline,
+  goOnline,
+  pressButton,
+  pressRadio,
+  readStorageText,
+  renderApp,
+  restartApp,
+  signInAs,
+  waitUntilStored,
+} from '../helpers';
+
+let user;
+
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+describe("the asset form's draft", () => {
+  beforeEach(async () => {
+    await renderApp(user, {name: 'AssetAdd'});
+    await fillField('Nickname', 'Plant skid');
+  });
+
+  it('is back on screen after an expiry and a sign-in', async () => {
+    await expireSession(user);
+    await screen.findByText(/Your session has expired/);
+
+    await signInAs(user);
+
+    expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Plant skid');
+  });
+
+  it('survives a restart', async () => {
+    await restartApp();
+
+    await pressButton('Add asset');
+
+    expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Plant skid');
+  });
+
+  it('is not shown to another account', async () => {
+    await expireSession(user);
+    await signInAs(await createTestUser());
+
+    await pressButton('Add asset');
+
+    expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('');
+  });
+});
+
+describe('a queued mutation of an expired session', () => {
+  beforeEach(async () => {
+    await seedRequest({userId: user.id});
+    await renderApp(user, {name: 'AssetAdd'});
+    await waitUntilStored('assets?all', 'requests?open');
+    await goOffline();
+    await pressRadio('Skid');
+    await fillField('Nickname', 'Plant skid');
+    await pressButton('Save asset');
+    await screen.findByText('Not synced');
+    await expireSession(user);
+    goOnline();
+  });
+
+  async function signInAsOtherUser() {
+    const otherUser = await createTestUser({fullName: 'Sam Carter'});
+    await signInAs(otherUser);
+    await screen.findByText('Add your first asset to book a service');
+    return otherUser;
+  }
+
+  it('is sent when the same user signs in', async () => {
+    await signInAs(user);
+
+    await waitFor(async () => expect(await getUserAssets(user.id)).toHaveLength(2));
+  });
+
+  it('is not sent by another account', async () => {
+    const otherUser = await signInAsOtherUser();
+
+    expect(await getUserAssets(otherUser.id)).toEqual([]);
+    expect(await getUserAssets(user.id)).toHaveLength(1);
+  });
+
+  it("is not rendered for another account, nor is the first account's other data", async () => {
+    const renderSpy = jest.spyOn(Text.prototype, 'render');
+
+    await signInAsOtherUser();
+
+    const renderedText = renderSpy.mock.results.map(({value}) => value.props.children).join('\n');
+    renderSpy.mockRestore();
+    expect(renderedText).toContain('Hello, Sam');
+    expect(renderedText).not.toMatch(/Asha|Kitchen RO|Plant skid/);
+  });
+});
+
+describe('sign-out', () => {
+  beforeEach(async () => {
+    await seedRequest({userId: user.id});
+    await renderApp(user, {name: 'Profile'});
+    await waitUntilStored('Kitchen RO');
+  });
+
+  async function signOutFromProfile() {
+    await pressButton('Sign out');
+    await screen.findByRole('button', {name: 'Sign in'});
+  }
+
+  it("leaves none of the account's data in storage", async () => {
+    await signOutFromProfile();
+
+    expect(await readStorageText()).not.toMatch(new RegExp(`${user.id}|Kitchen RO|Asha`, 'i'));
+  });
+
+  it('deletes the downloaded files', async () => {
+    await device.fileClient.saveFile('invoice.pdf', '');
+
+    await signOutFromProfile();
+
+    expect(device.fileClient.files.size).toBe(0);
+  });
+
+  it('removes the displayed notifications', async () => {
+    await device.localNotifier.displayNotification({
+      title: 'Title',
+      body: 'Body',
+      data: {notificationId: 'id'},
+    });
+
+    await signOutFromProfile();
+
+    expect(device.localNotifier.displayedMessages).toEqual([]);
+  });
+});
+
+it('completes a sign-out that was interrupted before Auth removed the credentials', async () => {
+  await AsyncStorage.setItem(
+    'device/session',
+    '{"version":1,"state":{"session":null,"endReason":"signing_out"}}',
+  );
+
+  await renderApp(user);
+
+  await waitFor(() => expect(firebase.auth.currentUser).toBeNull());
+});
+
+it('sends a queue that was stored in format version 1', async () => {
+  const assetId = generateId();
+  const mutation = {
+    id: 'mutation',
+    kind: 'create',
+    assetId,
+    fields: {type: 'skid', nickname: 'Plant skid'},
+    changedKeys: [],
+  };
+  await AsyncStorage.setItem(
+    `user/${user.id}/assetQueue`,
+    JSON.stringify({version: 1, state: {pendingMutations: [mutation], rejectedMutations: []}}),
+  );
+
+  await renderApp(user);
+
+  await waitFor(async () =>
+    expect(await getAsset(assetId)).toMatchObject({nickname: 'Plant skid'}),
+  );
+});
