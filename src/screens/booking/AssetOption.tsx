@@ -23,15 +23,15 @@ export function AssetOption({asset, isSelected}: Props) {
     >
       <SplitRow trailing={<AssetStatusChip asset={asset} />}>
         <AppText variant="strong">{asset.nickname}</AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
-          {joinDetails(t(`common.assetTypes.${asset.type}`), asset.model)}
-        </AppText>
-        {asset.address && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {joinDetails(asset.address.line, asset.address.city)}
-          </AppText>
-        )}
       </SplitRow>
+      <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        {joinDetails(t(`common.assetTypes.${asset.type}`), asset.model)}
+      </AppText>
+      {asset.address && (
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {joinDetails(asset.address.line, asset.address.city)}
+        </AppText>
+      )}
     </OptionCard>
   );
 }

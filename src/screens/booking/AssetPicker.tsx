@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextButton} from '../../components/controls/TextButton';
-import {IconLabel} from '../../components/display/IconLabel';
 import {EmptyView} from '../../components/feedback/EmptyView';
 import {NoAssetsView} from '../../components/feedback/NoAssetsView';
 import {SearchField} from '../../components/forms/SearchField';
@@ -15,16 +14,17 @@ import {spacing} from '../../theme/metrics';
 import {AssetOption} from './AssetOption';
 import {StepHeading} from './StepHeading';
 
-const MAX_ASSET_COUNT_WITHOUT_SEARCH = 6;
+/** A longer list does not fit on one screen. */
+export const MAX_SHORT_LIST_LENGTH = 6;
 
-type Props = {assets: LocalAsset[]; selectedAsset: LocalAsset | null | undefined};
+type Props = {assets: LocalAsset[]; selectedAssetId: string | undefined};
 
-export function AssetPicker({assets, selectedAsset}: Props) {
+export function AssetPicker({assets, selectedAssetId}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
   const matchingAssets = useAssetSearch(assets, searchText);
-  const hasSearch = assets.length > MAX_ASSET_COUNT_WITHOUT_SEARCH || searchText !== '';
+  const hasSearch = assets.length > MAX_SHORT_LIST_LENGTH || searchText !== '';
 
   function openAssetForm(): void {
     // A search could hide the new asset.
@@ -53,22 +53,13 @@ export function AssetPicker({assets, selectedAsset}: Props) {
           onChangeText={setSearchText}
         />
       )}
-      {hasSearch && selectedAsset && (
-        <IconLabel
-          icon="check-circle"
-          color="primary"
-          text={t('booking.asset.selected', {nickname: selectedAsset.nickname})}
-        />
-      )}
     </View>
   );
 
   return (
     <ScreenList
       data={matchingAssets}
-      renderItem={({item}) => (
-        <AssetOption asset={item} isSelected={item.id === selectedAsset?.id} />
-      )}
+      renderItem={({item}) => <AssetOption asset={item} isSelected={item.id === selectedAssetId} />}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={header}
       ListEmptyComponent={

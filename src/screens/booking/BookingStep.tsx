@@ -37,22 +37,22 @@ export function BookingStep({children}: Props) {
       {t('booking.step', {stepNumber, stepCount})}
     </AppText>
   );
-  const stepBar = (
-    <View style={styles.inset}>
-      <StepBar
-        stepCount={stepCount}
-        completedCount={stepNumber}
-        color="primary"
-        trackColor="surfaceRaised"
-      />
-    </View>
+  const header = (
+    <>
+      <ScreenHeader title={t('common.bookService')} trailing={stepLabel} />
+      <View style={styles.inset}>
+        <StepBar
+          stepCount={stepCount}
+          completedCount={stepNumber}
+          color="primary"
+          trackColor="surfaceRaised"
+        />
+      </View>
+    </>
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('common.bookService')} trailing={stepLabel} />}
-      toolbar={stepBar}
-    >
+    <Screen header={header}>
       {children}
       <ReplaceDraftSheet />
       <LeaveBookingGuard />

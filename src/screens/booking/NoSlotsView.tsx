@@ -8,7 +8,7 @@ export function NoSlotsView() {
   const navigation = useAppNavigation();
   return (
     <EmptyView
-      artwork="calendar"
+      artwork="search"
       title={t('booking.slot.emptyTitle')}
       message={t('booking.slot.emptyMessage')}
     >

@@ -90,7 +90,7 @@ function NotModifiableView() {
   return (
     <ScreenScrollView>
       <EmptyView
-        artwork="calendar"
+        artwork="error"
         title={t('booking.reschedule.closedTitle')}
         message={t('errors.request_not_modifiable')}
       >
