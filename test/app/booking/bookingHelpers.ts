@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import type {BookingDraft} from '../../../src/store/bookingDraft';
+import type {LabelledSlot} from '../../helpers/labelledSlots';
+import {getUserRequests} from '../../helpers/seed';
+import {pressButton, pressRadio, renderApp} from '../helpers';
+
+/** Renders the app with a stored booking `draft`, on Home or with `routeNames` above it. */
+export async function renderWithDraft(user, draft: BookingDraft, ...routeNames: string[]) {
+  const routeStack = ['Tabs', ...routeNames].map(name => ({name}));
+  await AsyncStorage.setItem(
+    `user/${user.id}/drafts`,
+    JSON.stringify({version: 1, state: {booking: draft, routeStack}}),
+  );
+  await renderApp(user);
+}
+
+export async function selectDate({monthLabel, dateLabel}: LabelledSlot) {
+  await screen.findByLabelText('Next month');
+  if (!screen.queryByText(monthLabel)) {
+    await pressButton('Next month');
+  }
+  await pressRadio(dateLabel);
+}
+
+export async function selectSlot(slot: LabelledSlot) {
+  await selectDate(slot);
+  await pressRadio(slot.timePattern);
+}
+
+export function waitForStoredRequest(userId: string) {
+  return waitFor(async () => {
+    const requests = await getUserRequests(userId);
+    expect(requests).toHaveLength(1);
+    return requests[0];
+  });
+}
