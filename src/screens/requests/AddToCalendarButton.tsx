@@ -19,7 +19,7 @@ export function AddToCalendarButton({requestId}: Props) {
 
   return (
     <IconButton
-      icon="calendar-import-outline"
+      icon="calendar-export-outline"
       variant="onGradient"
       accessibilityLabel={t('requests.actions.addToCalendar')}
       isBusy={shareAction.isPending}

@@ -1,4 +1,4 @@
-import {calculateBillTotals, formatMoney, type Bill, type ServiceRequest} from '@permea/domain';
+import {calculateBillTotals, type Bill, type ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {BillStatusChip} from '../../components/display/BillStatusChip';
 import {ListCard} from '../../components/display/Card';
@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRequestBills} from '../../hooks/useBills';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useLanguage} from '../../store/settingsStore';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {OfflineSection} from './OfflineSection';
 
 type Props = {request: ServiceRequest};
@@ -51,7 +51,8 @@ function BillRow({bill}: {bill: Bill}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatDate} = useDateFormatter();
-  const amount = formatMoney(calculateBillTotals(bill).total, bill.currency, useLanguage());
+  const formatAmount = useMoneyFormatter(bill.currency);
+  const amount = formatAmount(calculateBillTotals(bill).total);
   return (
     <ListRow
       leading={<IconTile icon="receipt-text-outline" />}

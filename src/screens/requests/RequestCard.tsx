@@ -22,6 +22,7 @@ export function RequestCard({request}: Props) {
   const navigation = useAppNavigation();
   const {formatRelativeDate, formatTimeRange} = useDateFormatter();
   const asset = useRequestAsset(request);
+  const isOpen = isOpenStatus(request.status);
   const date = formatRelativeDate(request.slotStart, 'shortWeekday');
   const timeRange = formatTimeRange(request.slotStart, request.slotEnd);
 
@@ -37,17 +38,18 @@ export function RequestCard({request}: Props) {
             </AppText>
           </SplitRow>
         </View>
-        {isOpenStatus(request.status) ? <RequestStepBar status={request.status} /> : <Divider />}
-        <SplitRow
-          minContentWidth={230}
-          trailing={
-            <AppText variant="label" weight={400} color="textMuted">
-              {request.reference}
-            </AppText>
-          }
-        >
-          <IconLabel icon="calendar-blank-outline" text={`${date}, ${timeRange}`} />
-        </SplitRow>
+        {isOpen ? <RequestStepBar status={request.status} /> : <Divider />}
+        <View style={styles.details}>
+          <View style={styles.date}>
+            <IconLabel
+              icon="calendar-blank-outline"
+              text={isOpen ? `${date}, ${timeRange}` : date}
+            />
+          </View>
+          <AppText variant="label" weight={400} color="textMuted">
+            {request.reference}
+          </AppText>
+        </View>
       </Card>
     </Touchable>
   );
@@ -56,4 +58,12 @@ export function RequestCard({request}: Props) {
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   title: {flex: 1},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  date: {maxWidth: '100%'},
 });

@@ -8,11 +8,11 @@ export const requests = {
   empty: {
     open: {
       title: 'No open requests',
-      message: 'Book a service and follow every step of it here.',
+      message: 'Book a service and follow it here.',
     },
     history: {
       title: 'No past requests',
-      message: 'Completed and cancelled visits will be listed here.',
+      message: 'Once a visit is completed or cancelled, you will find it here.',
     },
   },
   noMatch: {
@@ -78,7 +78,7 @@ export const requests = {
     connectToLoad: 'Connect to the internet to check for a bill.',
     issuedOn: 'Issued {{date}}',
     notIssuedTitle: 'Bill not issued yet',
-    notIssuedMessage: 'It will appear here once the service team issues it.',
+    notIssuedMessage: 'It will appear here when it is ready.',
   },
   cancel: {
     title: 'Cancel this visit?',
