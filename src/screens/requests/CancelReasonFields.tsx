@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {RadioGroup} from '../../components/controls/RadioGroup';
 import {FieldError} from '../../components/forms/FieldError';
 import {TextField} from '../../components/forms/TextField';
+import {useIsKeyboardVisible} from '../auth/useIsKeyboardVisible';
 import {
   CANCEL_REASON_OPTIONS,
   type CancelFormOutput,
@@ -18,18 +19,23 @@ export function CancelReasonFields({control}: Props) {
     field: {value: selectedOption, onChange},
     fieldState: {error},
   } = useController({control, name: 'option'});
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // With the options shown, the keyboard would cover the text field and the confirm button.
+  const areOptionsHidden = selectedOption === 'other' && isKeyboardVisible;
 
   return (
     <>
-      <RadioGroup
-        accessibilityLabel={t('requests.cancel.reasonLabel')}
-        options={CANCEL_REASON_OPTIONS.map(value => ({
-          value,
-          label: t(`requests.cancel.reasons.${value}`),
-        }))}
-        selectedValue={selectedOption}
-        onSelect={onChange}
-      />
+      {!areOptionsHidden && (
+        <RadioGroup
+          accessibilityLabel={t('requests.cancel.reasonLabel')}
+          options={CANCEL_REASON_OPTIONS.map(value => ({
+            value,
+            label: t(`requests.cancel.reasons.${value}`),
+          }))}
+          selectedValue={selectedOption}
+          onSelect={onChange}
+        />
+      )}
       {error && <FieldError message={t('requests.cancel.reasonRequired')} />}
       {selectedOption === 'other' && (
         <TextField
@@ -40,6 +46,8 @@ export function CancelReasonFields({control}: Props) {
           hasCounter
           multiline
           autoFocus
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
         />
       )}
     </>

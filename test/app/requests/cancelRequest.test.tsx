@@ -1,5 +1,5 @@
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {AccessibilityInfo, DeviceEventEmitter} from 'react-native';
 import {startRequest} from '../../../dev/backOffice/requests';
 import {adminFirestore} from '../../helpers/admin';
 import {getRequest, getSlot, getStatusEvents, seedSlot} from '../../helpers/seed';
@@ -61,6 +61,19 @@ describe('reason', () => {
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your reason').props.value).toBe(text);
+  });
+
+  it('hides its options only while the keyboard is open', async () => {
+    await renderCancelSheet();
+    await enterOtherReason('We are moving house.');
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardWillShow', {endCoordinates: {screenY: 400, height: 260}}),
+    );
+    expect(screen.queryAllByRole('radio')).toHaveLength(0);
+
+    act(() => DeviceEventEmitter.emit('keyboardWillHide', {}));
+    expect(screen.queryAllByRole('radio')).toHaveLength(4);
   });
 
   it('is restored when the request is opened again', async () => {
