@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBillSubject} from '../../hooks/useBills';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
-import {joinDetails} from '../../utils/text';
+import {spacing} from '../../theme/metrics';
 
 export const BILL_TILE_SIZE = 48;
 
@@ -46,9 +46,14 @@ export function BillCard({bill}: Props) {
             </AppText>
           </SplitRow>
           <SplitRow trailing={<BillStatusChip status={bill.status} />} minContentWidth={88}>
-            <AppText variant="caption" color="textMuted">
-              {joinDetails(formatDate(bill.issuedAt, 'shortDate'), reference)}
-            </AppText>
+            <View style={styles.captions}>
+              <AppText variant="caption" color="textMuted">
+                {formatDate(bill.issuedAt, 'shortDate')}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {reference}
+              </AppText>
+            </View>
           </SplitRow>
         </View>
       </Card>
@@ -59,5 +64,6 @@ export function BillCard({bill}: Props) {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center'},
   details: {flex: 1, gap: 2},
+  captions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   voidAmount: {textDecorationLine: 'line-through'},
 });

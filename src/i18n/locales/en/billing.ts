@@ -33,7 +33,7 @@ export const billing = {
   apply: {
     amountDue: '{{amount}} is left to pay on this bill.',
     coverage: 'Covers {{amount}}',
-    balance: 'Balance {{amount}}',
+    balance: 'Balance\u00A0{{amount}}',
     reasons: {
       gift_card_expired: 'Expired',
       gift_card_used_up: 'No balance left',
@@ -65,7 +65,7 @@ export const billing = {
     share: 'Share invoice',
     errorTitle: 'We could not open this invoice',
     unreadable: 'The file could not be read. Retry to download it again.',
-    offlineTitle: 'This invoice is not saved yet',
+    offlineTitle: 'Invoice not saved yet',
     offlineMessage:
       'It will download as soon as you are back online. After that it opens offline too.',
   },

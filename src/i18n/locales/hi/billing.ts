@@ -35,7 +35,7 @@ export const billing: typeof en.billing = {
   apply: {
     amountDue: 'इस बिल पर {{amount}} बकाया है।',
     coverage: '{{amount}} चुकाएगा',
-    balance: 'बैलेंस {{amount}}',
+    balance: 'बैलेंस\u00A0{{amount}}',
     reasons: {
       gift_card_expired: 'अवधि समाप्त',
       gift_card_used_up: 'बैलेंस नहीं बचा',
@@ -67,7 +67,7 @@ export const billing: typeof en.billing = {
     share: 'इनवॉइस शेयर करें',
     errorTitle: 'यह इनवॉइस खुल नहीं सका',
     unreadable: 'फ़ाइल पढ़ी नहीं जा सकी। दोबारा डाउनलोड करने के लिए फिर से कोशिश करें।',
-    offlineTitle: 'यह इनवॉइस अभी सेव नहीं है',
+    offlineTitle: 'इनवॉइस अभी सहेजा नहीं गया',
     offlineMessage: 'इंटरनेट से जुड़ते ही यह डाउनलोड हो जाएगा। उसके बाद यह ऑफ़लाइन भी खुलेगा।',
   },
 };

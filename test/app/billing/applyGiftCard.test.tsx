@@ -1,0 +1,177 @@
+import {screen} from '@testing-library/react-native';
+import {
+  createTestUser,
+  getBill,
+  getGiftCard,
+  seedBill,
+  seedGiftCard,
+  updateDocument,
+} from '../../helpers/seed';
+import {
+  dropNextResponse,
+  failNextCall,
+  fillField,
+  goOffline,
+  interceptNextCall,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '../helpers';
+
+let user;
+let bill;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  bill = await seedBill({userId: user.id});
+});
+
+async function openSheet() {
+  await renderApp(user, {name: 'BillDetail', params: {billId: bill.id}});
+  await pressButton('Apply gift card');
+}
+
+it('says how much a card will cover and what will be left to pay', async () => {
+  await seedGiftCard({userId: user.id, balance: 100});
+
+  await openSheet();
+
+  expect(await screen.findByText('Covers $68.20 · Balance $100.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Left to pay afterwards, $0.00')).toBeOnTheScreen();
+});
+
+it('preselects the card that expires first', async () => {
+  await seedGiftCard({userId: user.id, balance: 30, expiresAt: '2099-12-31'});
+  await seedGiftCard({userId: user.id, balance: 10, expiresAt: '2098-12-31'});
+
+  await openSheet();
+
+  expect(await screen.findByRole('radio', {name: /Covers \$10\.00/})).toBeChecked();
+});
+
+it('takes only the remaining amount from a second card', async () => {
+  const firstCard = await seedGiftCard({userId: user.id, balance: 50, expiresAt: '2098-12-31'});
+  const secondCard = await seedGiftCard({userId: user.id, balance: 50});
+  await openSheet();
+  await pressButton('Apply $50.00');
+  await screen.findByText('$50.00 was paid from your gift card.');
+
+  await pressButton('Apply gift card');
+  await pressButton('Apply $18.20');
+
+  expect(await screen.findByText('$18.20 was paid from your gift card.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Total, $0.00')).toBeOnTheScreen();
+  expect(await getGiftCard(firstCard.id)).toMatchObject({balance: 0});
+  expect(await getGiftCard(secondCard.id)).toMatchObject({balance: 31.8});
+});
+
+it.each([
+  ['Expired', {expiresAt: '2020-03-31'}],
+  ['No balance left', {balance: 0, status: 'used_up'}],
+  ['In INR, but this bill is in USD', {currency: 'INR'}],
+])('disables a card with the reason "%s"', async (expectedReason, fields) => {
+  await seedGiftCard({userId: user.id, ...fields});
+
+  await openSheet();
+
+  expect(await screen.findByRole('radio', {name: new RegExp(expectedReason)})).toBeDisabled();
+  expect(screen.queryByRole('button', {name: /^Apply \$/})).toBeNull();
+});
+
+it('takes a code at once when the user has no card', async () => {
+  const giftCard = await seedGiftCard();
+  await openSheet();
+
+  await fillField('Gift card code', giftCard.code);
+  await pressButton('Add gift card');
+
+  expect(await screen.findByRole('button', {name: 'Apply $20.00'})).toBeEnabled();
+});
+
+it('selects a card that is added in the sheet', async () => {
+  await seedGiftCard({userId: user.id, expiresAt: '2098-12-31'});
+  const newCard = await seedGiftCard({balance: 35});
+  await openSheet();
+
+  await pressButton('Enter a new code');
+  await fillField('Gift card code', newCard.code);
+  await pressButton('Add gift card');
+
+  expect(await screen.findByRole('radio', {name: /Covers \$35\.00/})).toBeChecked();
+});
+
+it.each([
+  {buttonName: 'Retry', balance: 20, applied: '20.00', total: '48.20', expectedBalance: 0},
+  {buttonName: 'Apply $20.00', balance: 20, applied: '20.00', total: '48.20', expectedBalance: 0},
+  {buttonName: 'Retry', balance: 100, applied: '68.20', total: '0.00', expectedBalance: 31.8},
+  {
+    buttonName: 'Apply $68.20',
+    balance: 100,
+    applied: '68.20',
+    total: '0.00',
+    expectedBalance: 31.8,
+  },
+])(
+  'debits a card of $balance once when $buttonName follows a lost response',
+  async ({buttonName, balance, applied, total, expectedBalance}) => {
+    const giftCard = await seedGiftCard({userId: user.id, balance});
+    await openSheet();
+    dropNextResponse('applyGiftCard');
+    await pressButton(`Apply $${applied}`);
+    await screen.findByText('Something went wrong on our side.');
+    await screen.findByLabelText(`Total, $${total}`, {includeHiddenElements: true});
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(`$${applied} was paid from your gift card.`)).toBeOnTheScreen();
+    expect(await getBill(bill.id)).toMatchObject({giftCardApplied: Number(applied)});
+    expect(await getGiftCard(giftCard.id)).toMatchObject({balance: expectedBalance});
+  },
+);
+
+it('applies the card that is selected after a failed attempt', async () => {
+  await seedGiftCard({userId: user.id, expiresAt: '2098-12-31'});
+  await seedGiftCard({userId: user.id, balance: 35});
+  await openSheet();
+  failNextCall('applyGiftCard');
+  await pressButton('Apply $20.00');
+  await screen.findByText('Something went wrong on our side.');
+
+  await pressRadio(/Covers \$35\.00/);
+  await pressButton('Apply $35.00');
+
+  expect(await screen.findByText('$35.00 was paid from your gift card.')).toBeOnTheScreen();
+});
+
+it("shows a card's live state after the server refuses it", async () => {
+  const giftCard = await seedGiftCard({userId: user.id});
+  await openSheet();
+  interceptNextCall('applyGiftCard', async forwardRequest => {
+    await updateDocument(`giftCards/${giftCard.id}`, {balance: 0, status: 'used_up'});
+    return forwardRequest();
+  });
+
+  await pressButton('Apply $20.00');
+
+  expect(await screen.findByText('This gift card has no balance left.')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', {name: /No balance left/})).toBeDisabled();
+});
+
+it('says so when the bill is paid while the sheet is open', async () => {
+  await seedGiftCard({userId: user.id});
+  await openSheet();
+
+  await updateDocument(`bills/${bill.id}`, {status: 'paid'});
+
+  expect(await screen.findByText('This bill has nothing left to pay.')).toBeOnTheScreen();
+});
+
+it('disables Apply when the connection is lost while the sheet is open', async () => {
+  await seedGiftCard({userId: user.id});
+  await openSheet();
+  await screen.findByRole('radio');
+
+  await goOffline();
+
+  expect(screen.getByRole('button', {name: 'Apply $20.00'})).toBeDisabled();
+});
