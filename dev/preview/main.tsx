@@ -1,4 +1,5 @@
 import {browserLocalPersistence} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import type {Dependencies} from '../../src/platform/dependencies';
@@ -14,6 +15,9 @@ import {createPushClient} from './pushClient';
 import './preview.css';
 
 const firebase = createEmulatorClients(LOCAL_HOST, browserLocalPersistence);
+
+// The emulator otherwise keeps serving a closed page's listeners, which slows every later write.
+addEventListener('pagehide', () => disableNetwork(firebase.firestore));
 
 const dependencies: Dependencies = {
   firebase,

@@ -63,6 +63,9 @@ export const test = baseTest.extend<{app: AppPage}>({
     page.on('pageerror', error => pageErrors.push(error));
     await use(new AppPage(page, baseURL));
     await page.unrouteAll({behavior: 'ignoreErrors'});
+    // Leaving the page while online closes its Firestore listeners.
+    await page.context().setOffline(false);
+    await page.goto('about:blank');
     expect(pageErrors).toEqual([]);
   },
 });
