@@ -3,12 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ScreenIntro} from '../../components/layout/ScreenIntro';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import type {ScreenProps} from '../../navigation/routes';
 import {CodeForm} from './CodeForm';
 import {PasswordRemovedNotice} from './PasswordRemovedNotice';
 import {ResendCodeButton} from './ResendCodeButton';
+import {ScreenIntro} from './ScreenIntro';
 
 export function CodeEntryScreen({route}: ScreenProps<'CodeEntry'>) {
   const {t} = useTranslation();

@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {Banner} from '../../components/feedback/Banner';
-import {ScreenIntro} from '../../components/layout/ScreenIntro';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useDependencies} from '../../platform/dependencies';
 import {sendPasswordResetLink, signInWithToken} from '../../services/auth';
 import {getLanguage} from '../../store/settingsStore';
+import {ScreenIntro} from './ScreenIntro';
 import {useAuthAction} from './useAuthAction';
 
 type Props = {email: string; customToken: string};

@@ -9,13 +9,13 @@ import {Card} from '../../components/display/Card';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ScreenIntro} from '../../components/layout/ScreenIntro';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDependencies} from '../../platform/dependencies';
 import {sendPasswordResetLink} from '../../services/auth';
 import {getLanguage} from '../../store/settingsStore';
 import {EmailField} from './CredentialFields';
+import {ScreenIntro} from './ScreenIntro';
 import {createFieldErrorHandler, useAuthAction} from './useAuthAction';
 
 const formSchema = z.object({email: emailSchema});

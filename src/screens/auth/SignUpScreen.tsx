@@ -11,7 +11,6 @@ import {Card} from '../../components/display/Card';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {ScreenIntro} from '../../components/layout/ScreenIntro';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useLegalLinks} from '../../hooks/useLegalLinks';
 import {useProvider} from '../../hooks/useProvider';
@@ -21,6 +20,7 @@ import {createAccount} from '../../services/auth';
 import {getLanguage} from '../../store/settingsStore';
 import {spacing} from '../../theme/metrics';
 import {EmailField, PasswordField} from './CredentialFields';
+import {ScreenIntro} from './ScreenIntro';
 import {createFieldErrorHandler, useAuthAction} from './useAuthAction';
 
 const formSchema = z.object({email: emailSchema, password: newPasswordSchema});

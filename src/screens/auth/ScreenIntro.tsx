@@ -3,14 +3,14 @@ import {Trans} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
-import {AppText} from '../display/AppText';
-import {Icon, type IconName} from '../display/Icon';
+import {AppText} from '../../components/display/AppText';
+import {Icon, type IconName} from '../../components/display/Icon';
 
 type Props = {
   icon: IconName;
   title: string;
   /** The translation may emphasize text with `<strong>`. */
-  messageKey: ParseKeys;
+  messageKey: Extract<ParseKeys, `auth.${string}`>;
   messageValues?: Record<string, string | number>;
 };
 
