@@ -47,6 +47,8 @@ export function PdfView({path, accessibilityLabel, backgroundColor, onError}: Pd
 }
 
 const containerStyle: CSSProperties = {
+  // Positioned like a View, so that it is painted over the screen's gradient.
+  position: 'relative',
   flex: 1,
   display: 'grid',
   alignContent: 'start',
