@@ -2,7 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorCode, isRetryableErrorCode, type AppErrorCode} from '../services/errors';
 import {logError} from '../utils/logError';
-import {hideToast, showToast} from '../utils/showToast';
+import {showToast} from '../utils/showToast';
+import {useIsMountedRef} from './useIsMountedRef';
 
 /** Replaces the toast for the listed codes. `message` is the code's user-facing text. */
 export type ErrorHandlers = Partial<Record<AppErrorCode, (message: string) => void>>;
@@ -24,19 +25,12 @@ export function useAction<Arguments extends unknown[]>(
   const {t} = useTranslation();
   const [isPending, setIsPending] = useState(false);
   // A ref, because a second press can arrive before the next render.
-  const statusRef = useRef<'idle' | 'pending' | 'retryable'>('idle');
-  const isMountedRef = useRef(false);
+  const isPendingRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
+  const hideRetryToastRef = useRef<() => void>(undefined);
 
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      // Retry must not act for a screen that is gone.
-      if (statusRef.current === 'retryable') {
-        hideToast();
-      }
-    };
-  }, []);
+  // Retry must not act for a screen that is gone.
+  useEffect(() => () => hideRetryToastRef.current?.(), []);
 
   function handleError(error: unknown, args: Arguments): void {
     const errorCode = getErrorCode(error);
@@ -48,8 +42,11 @@ export function useAction<Arguments extends unknown[]>(
     if (errorHandler && isMountedRef.current) {
       errorHandler(message);
     } else if (isRetryableErrorCode(errorCode) && isMountedRef.current) {
-      statusRef.current = 'retryable';
-      showToast({variant: 'danger', message, onRetry: () => run(...args)});
+      hideRetryToastRef.current = showToast({
+        variant: 'danger',
+        message,
+        onRetry: () => run(...args),
+      });
     } else if (errorCode !== 'session_expired') {
       // Sign in shows the reason for an expired session.
       showToast({variant: 'danger', message});
@@ -57,21 +54,18 @@ export function useAction<Arguments extends unknown[]>(
   }
 
   async function run(...args: Arguments): Promise<void> {
-    if (statusRef.current === 'pending') {
+    if (isPendingRef.current) {
       return;
     }
-    if (statusRef.current === 'retryable') {
-      hideToast();
-    }
-    statusRef.current = 'pending';
+    hideRetryToastRef.current?.();
+    isPendingRef.current = true;
     setIsPending(true);
     try {
       await action(...args);
-      statusRef.current = 'idle';
     } catch (error) {
-      statusRef.current = 'idle';
       handleError(error, args);
     }
+    isPendingRef.current = false;
     setIsPending(false);
   }
 

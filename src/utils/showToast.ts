@@ -10,13 +10,22 @@ export type ToastOptions = {
   onRetry?: () => void;
 };
 
-export function showToast(options: ToastOptions): void {
+let currentToast: ToastOptions | undefined;
+
+/** Returns a function that hides this toast, unless another has replaced it. */
+export function showToast(options: ToastOptions): () => void {
+  currentToast = options;
   Toast.show({
     type: 'message',
     props: options,
     visibilityTime: options.onRetry ? RETRY_TOAST_DURATION_MS : TOAST_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);
+  return () => {
+    if (currentToast === options) {
+      hideToast();
+    }
+  };
 }
 
 export function hideToast(): void {
