@@ -13,6 +13,7 @@ import {addressInputSchema} from './input/forms';
 
 export const DEFAULT_FUNCTIONS_REGION = 'us-central1';
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
+export const SIGN_IN_CODE_MAX_ATTEMPT_COUNT = 5;
 export const SIGN_IN_CODE_RESEND_INTERVAL_MS = 30_000;
 
 // Accepts and discards any payload; the callable protocol encodes `undefined` as null.

@@ -40,6 +40,8 @@ export class AppPage {
 
   /** Relaunches on Home. The app's own files load even offline, as they do on a phone. */
   async restart() {
+    // Chromium treats a fulfilled page as a public site, which needs permission to reach the emulators.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.route(`${this.origin}/**`, async route =>
       route.fulfill({response: await route.fetch()}),
     );

@@ -12,7 +12,7 @@ const returnedFiles = new Set<string>();
  * Returns the oldest message to `recipient` whose subject or text matches `pattern`. Each message
  * is returned once, so a second call waits for the next match.
  */
-export async function waitForMail(recipient: string, pattern: RegExp): Promise<Mail> {
+async function waitForMail(recipient: string, pattern: RegExp): Promise<Mail> {
   for (let index = 0; ; index += 1) {
     const file = getMailFile(recipient, index);
     await waitOn({resources: [file], interval: 50, window: 0, timeout: MAIL_TIMEOUT_MS});

@@ -6,8 +6,14 @@ import {
   startRequest,
 } from '../../dev/backOffice/requests';
 import {adminFirestore} from '../helpers/admin';
-import {generateId, seedAsset, seedBill, seedRequest, seedStatusEvent} from '../helpers/seed';
-import {seedCopies} from '../helpers/seed/copies';
+import {
+  generateId,
+  seedAsset,
+  seedBill,
+  seedCopies,
+  seedRequest,
+  seedStatusEvent,
+} from '../helpers/seed';
 import {expect, test} from './fixtures';
 
 const PAST_SLOT_START = Date.parse('2025-07-14T15:00Z');

@@ -2,6 +2,7 @@ import {randomInt, timingSafeEqual} from 'node:crypto';
 import {
   MINUTE_MS,
   SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_MAX_ATTEMPT_COUNT,
   SIGN_IN_CODE_TTL_MINUTES,
   timestampSchema,
 } from '@permea/domain';
@@ -11,8 +12,6 @@ import type {Context} from '../context';
 import {parseDocument} from '../firestore/documents';
 import {runExclusive} from '../firestore/runExclusive';
 import {calculateHmac} from '../hmac';
-
-const MAX_ATTEMPT_COUNT = 5;
 
 const storedCodeSchema = z.object({
   codeHash: z.hash('sha256'),
@@ -55,7 +54,7 @@ export function consumeSignInCode(context: Context, email: string, code: string)
       const storedCode = parseDocument(context, storedCodeSchema, await transaction.get(codeRef));
       if (
         !storedCode ||
-        storedCode.attemptCount >= MAX_ATTEMPT_COUNT ||
+        storedCode.attemptCount >= SIGN_IN_CODE_MAX_ATTEMPT_COUNT ||
         storedCode.expiresAt <= context.getNowMs()
       ) {
         return false;

@@ -11,6 +11,7 @@ type Props = {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  maxSubtitleLineCount?: number;
   leading?: ReactNode;
   /** Moves under the text when the row is too narrow for both. */
   trailing?: ReactNode;
@@ -23,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLineCount,
   leading,
   trailing,
   onPress,
@@ -36,7 +38,7 @@ export function ListRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </AppText>
         )}

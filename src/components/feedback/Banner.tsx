@@ -17,12 +17,10 @@ type Props = {
 
 export function Banner({variant, icon, title, message, actions = []}: Props) {
   const {colors} = useTheme();
+  // `infoContainer` is nearly the colour of the screen's gradient.
+  const backgroundColor = variant === 'info' ? colors.surfaceRaised : colors[`${variant}Container`];
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, {backgroundColor: colors[`${variant}Container`]}]}
-    >
+    <View role="alert" aria-live="polite" style={[styles.banner, {backgroundColor}]}>
       <Icon name={icon} size={20} color={variant} />
       <SplitRow
         style={styles.content}

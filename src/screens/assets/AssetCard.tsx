@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '../../components/controls/Touchable';
 import {AppText} from '../../components/display/AppText';
+import {AssetCaption} from '../../components/display/AssetCaption';
+import {AssetStatusChip} from '../../components/display/AssetStatusChip';
 import {Card} from '../../components/display/Card';
 import {AssetTile} from '../../components/display/IconTile';
 import {SplitRow} from '../../components/layout/SplitRow';
@@ -9,8 +11,6 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import type {LocalAsset} from '../../store/localAssets';
 import {spacing} from '../../theme/metrics';
-import {joinDetails} from '../../utils/text';
-import {AssetStatusChip} from './AssetStatusChip';
 
 export const ASSET_TILE_SIZE = 76;
 
@@ -28,14 +28,7 @@ export function AssetCard({asset}: Props) {
           <SplitRow trailing={<AssetStatusChip asset={asset} />} style={styles.heading}>
             <AppText variant="strong">{asset.nickname}</AppText>
           </SplitRow>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {joinDetails(t(`common.assetTypes.${asset.type}`), asset.model)}
-          </AppText>
-          {asset.address && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {joinDetails(asset.address.line, asset.address.city)}
-            </AppText>
-          )}
+          <AssetCaption asset={asset} />
           <AppText variant="caption" color="textMuted">
             {asset.lastServiceAt === undefined
               ? t('assets.notServiced')

@@ -2,6 +2,7 @@ import {countDaysBetween, getServiceIntervalMonths, type ServiceSchedule} from '
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/display/AppText';
+import {AssetStatusChip} from '../../components/display/AssetStatusChip';
 import {Card} from '../../components/display/Card';
 import {SplitRow} from '../../components/layout/SplitRow';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -10,7 +11,6 @@ import type {LocalAsset} from '../../store/localAssets';
 import type {ColorVariant} from '../../theme/colors';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
-import {AssetStatusChip} from './AssetStatusChip';
 
 const BAR_COLORS: Record<ServiceSchedule['status'], ColorVariant> = {
   not_due: 'primary',

@@ -1,5 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {SIGN_IN_CODE_LENGTH, signInCodeSchema, type CallableOutput} from '@permea/domain';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_MAX_ATTEMPT_COUNT,
+  signInCodeSchema,
+  type CallableOutput,
+} from '@permea/domain';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -10,9 +15,6 @@ import {signInWithToken} from '../../services/auth';
 import {callFunction} from '../../services/callables';
 import {CodeField} from './CodeField';
 import {createFieldErrorHandler, useAuthAction} from './useAuthAction';
-
-// After this many wrong codes, verifyCode answers invalid_code to the correct one too.
-const MAX_ATTEMPT_COUNT = 5;
 
 const formSchema = z.object({code: signInCodeSchema});
 
@@ -44,7 +46,8 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
   const submitCode = useAuthAction(() => form.handleSubmit(signInWithCode)(), {
     invalid_code(message) {
       failedAttemptCountRef.current += 1;
-      const isCodeLocked = failedAttemptCountRef.current >= MAX_ATTEMPT_COUNT;
+      // Past the limit, verifyCode answers invalid_code to the correct code too.
+      const isCodeLocked = failedAttemptCountRef.current >= SIGN_IN_CODE_MAX_ATTEMPT_COUNT;
       showCodeError(isCodeLocked ? t('auth.code.tooManyAttempts') : message);
     },
     account_disabled: showCodeError,

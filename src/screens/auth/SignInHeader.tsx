@@ -7,10 +7,10 @@ import {WaveBackground} from '../../components/artwork/WaveBackground';
 import {TextButton} from '../../components/controls/TextButton';
 import {AppText} from '../../components/display/AppText';
 import {BrandHeader} from '../../components/layout/BrandHeader';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {selectLanguage, useLanguage} from '../../store/settingsStore';
 import {gradients} from '../../theme/colors';
 import {radius, spacing} from '../../theme/metrics';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const MIN_WINDOW_HEIGHT_FOR_TAGLINE = 660;
 

@@ -28,7 +28,7 @@ export function SignInScreen() {
           <OfflineBanner />
           {isSessionExpired && (
             <Banner
-              variant="info"
+              variant="warning"
               icon="clock-alert-outline"
               message={t('errors.session_expired')}
             />

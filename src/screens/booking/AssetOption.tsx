@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/display/AppText';
+import {AssetCaption} from '../../components/display/AssetCaption';
+import {AssetStatusChip} from '../../components/display/AssetStatusChip';
 import {AssetTile} from '../../components/display/IconTile';
 import {SplitRow} from '../../components/layout/SplitRow';
 import {selectBookingAsset} from '../../store/bookingDraft';
 import type {LocalAsset} from '../../store/localAssets';
-import {joinDetails} from '../../utils/text';
-import {AssetStatusChip} from '../assets/AssetStatusChip';
 import {OptionCard} from './OptionCard';
 
 export const ASSET_OPTION_TILE_SIZE = 60;
@@ -13,7 +12,6 @@ export const ASSET_OPTION_TILE_SIZE = 60;
 type Props = {asset: LocalAsset; isSelected: boolean};
 
 export function AssetOption({asset, isSelected}: Props) {
-  const {t} = useTranslation();
   const fill = isSelected ? 'surface' : undefined;
   return (
     <OptionCard
@@ -24,14 +22,7 @@ export function AssetOption({asset, isSelected}: Props) {
       <SplitRow trailing={<AssetStatusChip asset={asset} />}>
         <AppText variant="strong">{asset.nickname}</AppText>
       </SplitRow>
-      <AppText variant="caption" color="textMuted" numberOfLines={2}>
-        {joinDetails(t(`common.assetTypes.${asset.type}`), asset.model)}
-      </AppText>
-      {asset.address && (
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {joinDetails(asset.address.line, asset.address.city)}
-        </AppText>
-      )}
+      <AssetCaption asset={asset} />
     </OptionCard>
   );
 }

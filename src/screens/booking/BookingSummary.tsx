@@ -53,6 +53,7 @@ export function BookingSummary({isSubmitting}: Props) {
         leading={<IconTile icon={SERVICE_ICONS[draft.serviceType]} />}
         title={t(`common.serviceTypes.${draft.serviceType}`)}
         subtitle={draft.description?.trim()}
+        maxSubtitleLineCount={4}
         trailing={renderChangeButton('BookingService')}
       />
       <ListRow

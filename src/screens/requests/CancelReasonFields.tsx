@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {RadioGroup} from '../../components/controls/RadioGroup';
 import {FieldError} from '../../components/forms/FieldError';
 import {TextField} from '../../components/forms/TextField';
-import {useIsKeyboardVisible} from '../auth/useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {
   CANCEL_REASON_OPTIONS,
   type CancelFormOutput,

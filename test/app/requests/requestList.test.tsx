@@ -2,8 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {screen, waitFor} from '@testing-library/react-native';
 import * as subscriptions from '../../../src/services/queries/subscribeToQuery';
 import {adminFirestore} from '../../helpers/admin';
-import {createTestUser, seedAsset, seedRequest} from '../../helpers/seed';
-import {seedCopies} from '../../helpers/seed/copies';
+import {createTestUser, seedAsset, seedCopies, seedRequest} from '../../helpers/seed';
 import {fillField, pressButton, pressRadio, pressTab, renderApp, spyOnErrorLog} from '../helpers';
 
 let user;

@@ -1,6 +1,7 @@
 // Seeds and getters take and return the domain types, whose timestamps are epoch milliseconds.
 export * from './billing';
 export * from './booking';
+export * from './copies';
 export * from './getters';
 export * from './users';
 export {generateId, updateDocument} from './documents';

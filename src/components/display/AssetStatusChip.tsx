@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Chip, type StatusStyle} from '../../components/display/Chip';
 import {useAssetOpenRequest} from '../../hooks/useRequests';
 import {useServiceSchedule} from '../../hooks/useServiceSchedule';
 import type {LocalAsset} from '../../store/localAssets';
+import {Chip, type StatusStyle} from './Chip';
 
 const ASSET_STATUS_STYLES = {
   not_synced: {icon: 'cloud-sync-outline', variant: 'neutral'},
