@@ -1,4 +1,4 @@
-import {escapeHtmlEntities, FilterXSS} from 'xss';
+import {escapeHtml, escapeHtmlEntities, FilterXSS} from 'xss';
 
 const TAGS_WITHOUT_ATTRIBUTES = `
   b blockquote br caption code dd del div dl dt em figcaption figure h1 h2 h3 h4 h5 h6 hr i li p
@@ -30,6 +30,11 @@ const sanitizer = new FilterXSS({
 /** Keeps text formatting, tables, images, and links that pass `isAllowedLinkUrl`. */
 export function sanitizeHtml(html: string): string {
   return sanitizer.process(html);
+}
+
+export function escapeText(text: string): string {
+  // `escapeHtml` leaves ampersands as they are.
+  return escapeHtml(text.replaceAll('&', '&amp;'));
 }
 
 /** Returns the text of `html` for indexing: each tag and named entity becomes a space. */

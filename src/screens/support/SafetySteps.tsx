@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
+import {AppText} from '../../components/display/AppText';
 import {ListCard} from '../../components/display/Card';
-import {Icon} from '../../components/display/Icon';
-import {ListRow} from '../../components/display/ListRow';
+import {radius, spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/theme';
 
 const PROBLEMS = ['leak', 'noWater', 'overflow'] as const;
 const STEP_NUMBERS = [1, 2, 3] as const;
@@ -25,14 +27,45 @@ export function SafetySteps() {
       />
       <ListCard>
         {STEP_NUMBERS.map(stepNumber => (
-          <ListRow
+          <StepRow
             key={stepNumber}
-            leading={<Icon name={`numeric-${stepNumber}-circle`} size={34} color="primary" />}
+            stepNumber={stepNumber}
             title={t(`support.urgent.problems.${problem}.step${stepNumber}.title`)}
-            subtitle={t(`support.urgent.problems.${problem}.step${stepNumber}.detail`)}
+            detail={t(`support.urgent.problems.${problem}.step${stepNumber}.detail`)}
           />
         ))}
       </ListCard>
     </>
   );
 }
+
+type StepRowProps = {stepNumber: number; title: string; detail: string};
+
+function StepRow({stepNumber, title, detail}: StepRowProps) {
+  const {colors} = useTheme();
+  return (
+    <View accessible style={styles.row}>
+      <View style={[styles.badge, {backgroundColor: colors.primaryContainer}]}>
+        <AppText weight={600} color="primary" allowFontScaling={false}>
+          {stepNumber}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText color="textMuted">{detail}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md},
+  badge: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  text: {flex: 1},
+});

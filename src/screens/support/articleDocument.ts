@@ -1,5 +1,4 @@
-import {escapeHtml} from 'xss';
-import {sanitizeHtml} from '../../utils/html';
+import {escapeText, sanitizeHtml} from '../../utils/html';
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
@@ -23,7 +22,7 @@ export function createArticleDocument({title, subtitle, bodyHtml, css}: Document
         <style>${css}</style>
       </head>
       <body>
-        <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p></header>
+        <header><h1>${escapeText(title)}</h1><p>${escapeText(subtitle)}</p></header>
         <main>${sanitizeHtml(bodyHtml)}</main>
       </body>
     </html>`;

@@ -28,7 +28,7 @@ export const support: typeof en.support = {
   suggestion: 'पहले आज़माएँ: {{title}}',
   contact: {
     title: 'और मदद चाहिए?',
-    call: '{{phone}} पर कॉल करें',
+    call: 'कॉल: {{phone}}',
     email: '{{email}} पर ई-मेल करें',
   },
   urgent: {
