@@ -1,9 +1,9 @@
-import {NavigationContainerRefContext, StackActions, type Route} from '@react-navigation/native';
-import {use, useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useDependencies} from '../platform/dependencies';
 import {callFunction} from '../services/callables';
 import {markNotificationRead} from '../services/notifications';
 import {logError} from '../utils/logError';
+import {useAppNavigation} from './useAppNavigation';
 import {useIsOnline} from './useIsOnline';
 import {useProfileQuery} from './useProfile';
 
@@ -50,22 +50,16 @@ function useMessageDisplay(): void {
   );
 }
 
-function isRequestDetailRoute(route: Route<string> | undefined, requestId: string): boolean {
-  const params = route?.params ?? {};
-  return route?.name === 'RequestDetail' && 'requestId' in params && params.requestId === requestId;
-}
-
 function useNotificationPresses(): void {
   const {firebase, localNotifier} = useDependencies();
-  const navigation = use(NavigationContainerRefContext);
+  const navigation = useAppNavigation();
 
   useEffect(
     () =>
       localNotifier.onPress(({notificationId, requestId}) => {
         markNotificationRead(firebase, notificationId);
-        if (requestId && !isRequestDetailRoute(navigation?.getCurrentRoute(), requestId)) {
-          // `navigate` would reuse another request's screen, together with its state.
-          navigation?.dispatch(StackActions.push('RequestDetail', {requestId}));
+        if (requestId) {
+          navigation.navigate('RequestDetail', {requestId});
         }
       }),
     [firebase, localNotifier, navigation],

@@ -19,8 +19,6 @@ import {parseDocuments} from './queries/subscribeToQuery';
 import {subscribeToSession} from './session';
 import {waitForWrite} from './timeout';
 
-const WRITE_BATCH_SIZE = 200;
-
 type MessageListener = (message: PushMessage) => void;
 
 function subscribeForUser(
@@ -86,7 +84,7 @@ export function markNotificationRead({firestore}: FirebaseClients, notificationI
   );
 }
 
-/** Covers every unread notification of `userId`, including those that no list has loaded. */
+/** Writes one page per batch until `userId` has no unread notification. */
 export async function markAllNotificationsRead(
   firebase: FirebaseClients,
   userId: string,
@@ -96,14 +94,14 @@ export async function markAllNotificationsRead(
       collection(firebase.firestore, 'notifications'),
       where('userId', '==', userId),
       where('read', '==', false),
-      limit(WRITE_BATCH_SIZE),
+      limit(PAGE_SIZE),
     ),
   );
   const batch = writeBatch(firebase.firestore);
   docs.forEach(({ref}) => batch.update(ref, {read: true}));
   await waitForWrite(firebase, batch.commit());
 
-  if (docs.length === WRITE_BATCH_SIZE) {
+  if (docs.length === PAGE_SIZE) {
     await markAllNotificationsRead(firebase, userId);
   }
 }

@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ListCard} from '../../components/display/Card';
+import {ListCardSegment} from '../../components/display/Card';
 import {SectionHeader} from '../../components/display/SectionHeader';
 import {EmptyView} from '../../components/feedback/EmptyView';
 import {QueryView} from '../../components/feedback/QueryView';
 import {ListCardSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
-import {CardSeparator, ScreenList} from '../../components/layout/ScreenList';
+import {ScreenList} from '../../components/layout/ScreenList';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useNotifications} from '../../hooks/useNotifications';
 import {useTimeZone} from '../../hooks/useProvider';
 import {spacing} from '../../theme/metrics';
-import {groupByDay, type NotificationDay} from './groupByDay';
+import {groupByDay, type GroupedNotification} from './groupByDay';
 import {MarkAllReadButton} from './MarkAllReadButton';
 import {NotificationRow} from './NotificationRow';
 import {PushPermissionBanner} from './PushPermissionBanner';
@@ -33,9 +33,8 @@ export function NotificationListScreen() {
         {notifications => (
           <ScreenList
             data={groupByDay(notifications, timeZone)}
-            renderItem={({item}) => <DaySection day={item} />}
+            renderItem={({item}) => <GroupedRow notification={item} />}
             pagination={notificationsQuery.pagination}
-            ItemSeparatorComponent={CardSeparator}
             ListHeaderComponent={PushPermissionBanner}
             ListEmptyComponent={
               <EmptyView
@@ -51,20 +50,20 @@ export function NotificationListScreen() {
   );
 }
 
-function DaySection({day}: {day: NotificationDay}) {
+function GroupedRow({notification}: {notification: GroupedNotification}) {
   const {formatRelativeDate} = useDateFormatter();
+  const {sentAt, isFirstOfDay, isLastOfDay} = notification;
   return (
-    <View style={styles.day}>
-      <SectionHeader title={formatRelativeDate(day.timeMs, 'longWeekday')} />
-      <ListCard>
-        {day.notifications.map(notification => (
-          <NotificationRow key={notification.id} notification={notification} />
-        ))}
-      </ListCard>
+    <View style={[styles.row, isLastOfDay && styles.lastRowOfDay]}>
+      {isFirstOfDay && <SectionHeader title={formatRelativeDate(sentAt, 'longWeekday')} />}
+      <ListCardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
+        <NotificationRow notification={notification} />
+      </ListCardSegment>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  day: {gap: spacing.sm},
+  row: {gap: spacing.sm},
+  lastRowOfDay: {paddingBottom: spacing.md},
 });

@@ -43,7 +43,6 @@ export function NotificationRow({notification}: Props) {
       <IconTile {...getNotificationStyle(notification)} />
       <View style={styles.text}>
         <SplitRow
-          minContentWidth={140}
           trailing={
             <View style={styles.time}>
               <AppText variant="caption" color="textMuted">

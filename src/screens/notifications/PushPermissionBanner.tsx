@@ -5,7 +5,7 @@ import {usePushPermission} from '../../hooks/usePushPermission';
 import {spacing} from '../../theme/metrics';
 
 const BANNER_STYLES = {
-  undetermined: {variant: 'info', icon: 'bell-ring-outline'},
+  undetermined: {variant: 'accent', icon: 'bell-ring-outline'},
   denied: {variant: 'warning', icon: 'bell-off-outline'},
 } as const;
 

@@ -1,21 +1,13 @@
 import {getCalendarDate, type Notification} from '@permea/domain';
 
-export type NotificationDay = {
-  /** The `YYYY-MM-DD` date. */
-  id: string;
-  /** An instant within the day, in epoch milliseconds. */
-  timeMs: number;
-  notifications: Notification[];
-};
+export type GroupedNotification = Notification & {isFirstOfDay: boolean; isLastOfDay: boolean};
 
-/** Groups by calendar day in `timeZone`, keeping the order of `notifications`. */
-export function groupByDay(notifications: Notification[], timeZone: string): NotificationDay[] {
-  const days = new Map<string, NotificationDay>();
-  for (const notification of notifications) {
-    const date = getCalendarDate(notification.sentAt, timeZone);
-    const day = days.get(date) ?? {id: date, timeMs: notification.sentAt, notifications: []};
-    day.notifications.push(notification);
-    days.set(date, day);
-  }
-  return [...days.values()];
+/** Marks the boundaries of each calendar day in `timeZone`. `notifications` must be sorted by `sentAt`. */
+export function groupByDay(notifications: Notification[], timeZone: string): GroupedNotification[] {
+  const dates = notifications.map(({sentAt}) => getCalendarDate(sentAt, timeZone));
+  return notifications.map((notification, index) => ({
+    ...notification,
+    isFirstOfDay: dates[index] !== dates[index - 1],
+    isLastOfDay: dates[index] !== dates[index + 1],
+  }));
 }

@@ -6,7 +6,7 @@ export const notifications = {
     message: 'Reminders and updates about your visits will appear here.',
   },
   undetermined: {
-    message: 'Get visit reminders and updates on this phone.',
+    message: 'Get reminders and status updates for your visits.',
     action: 'Turn on',
   },
   denied: {
