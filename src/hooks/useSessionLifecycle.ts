@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useDependencies, type Dependencies} from '../platform/dependencies';
-import {callFunction} from '../services/callables';
+import {unregisterPushToken} from '../services/pushTokens';
 import {
   clearCredentials,
   refreshSession,
@@ -63,10 +63,10 @@ export function useSessionSync(): void {
   useOnForeground(() => refreshSession(dependencies.firebase));
 }
 
-async function unregisterPushToken({firebase, pushClient}: Dependencies): Promise<void> {
+async function unregisterDeviceToken({firebase, pushClient}: Dependencies): Promise<void> {
   const pushToken = await pushClient.getToken();
   if (pushToken !== null) {
-    await callFunction(firebase, 'unregisterPushToken', {pushToken});
+    await unregisterPushToken(firebase, pushToken);
   }
 }
 
@@ -77,7 +77,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (isOnline) {
-      await unregisterPushToken(dependencies).catch(error =>
+      await unregisterDeviceToken(dependencies).catch(error =>
         logError('Failed to unregister the push token', error),
       );
     }

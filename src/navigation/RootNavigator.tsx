@@ -1,5 +1,6 @@
 import {ProfileContext, useProfileQuery} from '../hooks/useProfile';
 import {useProvider} from '../hooks/useProvider';
+import {usePushTokenRegistration} from '../hooks/usePushTokenRegistration';
 import {SessionContext} from '../hooks/useSession';
 import {AccountLoadingScreen} from '../screens/app/AccountLoadingScreen';
 import {DeletionPendingScreen} from '../screens/profile/DeletionPendingScreen';
@@ -25,6 +26,7 @@ function AccountNavigator() {
   const providerQuery = useProvider();
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
+  usePushTokenRegistration();
 
   if (!providerQuery.data) {
     // Every deployment has provider settings, so their absence is an error.

@@ -3,7 +3,7 @@ import {FieldValue, GrpcStatus} from 'firebase-admin/firestore';
 import {assertSessionNotRevoked} from '../auth/sessions';
 import type {Context, UserContext} from '../context';
 import {ignoreErrorCode} from '../errors';
-import {getCurrentUser} from './users';
+import {findCurrentUser} from './users';
 
 // Bounds the gateway requests of one notification. The oldest tokens are evicted first.
 const MAX_PUSH_TOKEN_COUNT = 20;
@@ -19,7 +19,7 @@ export async function removePushToken(
   );
 }
 
-/** A token belongs to one account, so this removes it from any other. */
+/** Removes the token from every other account, and adds it to the caller's active profile, if any. */
 export async function registerPushToken(
   context: UserContext,
   {pushToken}: CallableInput<'registerPushToken'>,
@@ -31,8 +31,8 @@ export async function registerPushToken(
   const otherOwners = owners.docs.filter(owner => owner.id !== context.userId);
   await Promise.all(otherOwners.map(owner => removePushToken(context, owner.id, pushToken)));
 
-  const user = await getCurrentUser(context);
-  if (user.pushTokens.includes(pushToken)) {
+  const user = await findCurrentUser(context);
+  if (!user || user.deletionRequestedAt !== undefined || user.pushTokens.includes(pushToken)) {
     return;
   }
   await users.doc(user.id).update({pushTokens: FieldValue.arrayUnion(pushToken)});

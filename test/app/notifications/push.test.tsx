@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {
+  createAuthUser,
   createTestUser,
   generateId,
   getUser,
@@ -14,6 +15,7 @@ import {
   failNextCall,
   goOffline,
   goOnline,
+  interceptNextCall,
   pressButton,
   renderApp,
   signInAs,
@@ -63,6 +65,29 @@ describe('push token', () => {
 
     await waitForPushTokens(secondUser.id, [pushToken]);
     expect((await getUser(firstUser.id)).pushTokens).toEqual([]);
+  });
+
+  it('leaves the first account while the second one is in profile setup', async () => {
+    const firstUser = await createTestUser({pushTokens: [pushToken]});
+
+    await renderApp(await createAuthUser());
+
+    await waitForPushTokens(firstUser.id, []);
+  });
+
+  it('is removed by a sign-out that overlaps its registration', async () => {
+    const user = await createTestUser();
+    let registration;
+    interceptNextCall('registerPushToken', forwardRequest => {
+      registration = pressButton('Sign out').then(forwardRequest);
+      return registration;
+    });
+
+    await renderApp(user, {name: 'Profile'});
+
+    await screen.findByRole('button', {name: 'Sign in'});
+    await registration;
+    expect((await getUser(user.id)).pushTokens).toEqual([]);
   });
 
   it("is removed on sign-out, and another phone's token is kept", async () => {

@@ -23,6 +23,14 @@ describe('registerPushToken', () => {
     expect(await getUser(otherUser.id)).toMatchObject({pushTokens: ['tablet-token']});
   });
 
+  it('adds no token to an account whose deletion is pending', async () => {
+    const context = await createAccountContext({deletionRequestedAt: Date.now()});
+
+    await registerPushToken(context, {pushToken});
+
+    expect(await getUser(context.userId)).toMatchObject({pushTokens: []});
+  });
+
   it('evicts the oldest of more than 20 tokens', async () => {
     const pushTokens = Array.from({length: 20}, (_, index) => `token-${index}`);
     const context = await createAccountContext({pushTokens});
