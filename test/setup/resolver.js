@@ -1,12 +1,18 @@
 const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolver');
 
-// The app's Firebase SDK and the Admin SDK both reach the emulators through their Node builds.
-const NODE_PACKAGE_PATTERN = /^(@?firebase|jose$|uuid$)/;
+function getConditions(request, defaultConditions) {
+  // This build uses WebChannel, as the phone does. The Node build uses gRPC, and the emulator
+  // corrupts a gRPC stream that serves several listeners (firebase-tools #8654).
+  if (request === '@firebase/firestore') {
+    return ['browser', 'require', 'default'];
+  }
+  return /^(@?firebase|jose$|uuid$)/.test(request)
+    ? ['node', 'require', 'default']
+    : defaultConditions;
+}
 
 module.exports = (request, options) =>
-  resolveReactNativeModule(
-    request,
-    NODE_PACKAGE_PATTERN.test(request)
-      ? {...options, conditions: ['node', 'require', 'default']}
-      : options,
-  );
+  resolveReactNativeModule(request, {
+    ...options,
+    conditions: getConditions(request, options.conditions),
+  });

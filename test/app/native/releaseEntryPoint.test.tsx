@@ -1,5 +1,5 @@
 import {keychainEntries} from './nativeLibraryMocks';
-import {configure, render, screen, waitFor} from '@testing-library/react-native';
+import {render, screen, waitFor} from '@testing-library/react-native';
 import {deleteApp, getApp} from 'firebase/app';
 import {getAuth, signInWithCustomToken, signOut} from 'firebase/auth';
 import {setLogLevel} from 'firebase/firestore';
@@ -9,20 +9,12 @@ import BootSplash from 'react-native-bootsplash';
 import {URL, URLSearchParams} from 'react-native/Libraries/Blob/URL';
 import {environment} from '../../../src/config/environment';
 
-function mockLoadBuild(packageName, selectEntryPoint) {
-  const manifestPath = require.resolve(`${packageName}/package.json`);
-  const entryPoint = selectEntryPoint(require(manifestPath).exports['.']);
+// Jest's resolver selects the Node build, which lacks getReactNativePersistence.
+jest.mock('@firebase/auth', () => {
+  const manifestPath = require.resolve('@firebase/auth/package.json');
+  const entryPoint = require(manifestPath).exports['.']['react-native'].default;
   return jest.requireActual(require('node:path').join(manifestPath, '..', entryPoint));
-}
-
-// Jest's resolver selects Firebase's Node builds. That of Auth lacks getReactNativePersistence,
-// and that of Firestore connects through gRPC, bypassing the mocked fetch and XMLHttpRequest.
-jest.mock('@firebase/auth', () =>
-  mockLoadBuild('@firebase/auth', builds => builds['react-native'].default),
-);
-jest.mock('@firebase/firestore', () =>
-  mockLoadBuild('@firebase/firestore', builds => builds.browser.require),
-);
+});
 
 function createPendingResponse() {
   return new Promise(() => {});
@@ -34,9 +26,6 @@ class FakeXMLHttpRequest {
   send = jest.fn();
   abort = jest.fn();
 }
-
-// With a cold Jest cache, the first render also transforms React Native's lazily loaded modules.
-configure({asyncUtilTimeout: 30_000});
 
 let Root;
 
