@@ -30,14 +30,17 @@ type ListCardSegmentProps = {children: ReactNode; isFirst: boolean; isLast: bool
 
 /** One row of a `ListCard`, for a virtualized list that renders each row separately. */
 export function ListCardSegment({children, isFirst, isLast}: ListCardSegmentProps) {
-  const {colors} = useTheme();
+  const {colors, cardElevation} = useTheme();
+  // A shadow would fall on the next row, so only the dark theme's border applies.
+  const {borderWidth, borderColor} = cardElevation;
   return (
     <View
       style={[
-        styles.segment,
-        {backgroundColor: colors.surface},
-        isFirst && styles.firstSegment,
-        isLast && styles.lastSegment,
+        styles.card,
+        styles.listCard,
+        {backgroundColor: colors.surface, borderWidth, borderColor},
+        !isFirst && styles.joinedTop,
+        !isLast && styles.joinedBottom,
       ]}
     >
       {!isFirst && <Divider />}
@@ -49,7 +52,6 @@ export function ListCardSegment({children, isFirst, isLast}: ListCardSegmentProp
 const styles = StyleSheet.create({
   card: {borderRadius: radius.card, padding: spacing.lg, gap: spacing.md},
   listCard: {paddingVertical: 0, gap: 0},
-  segment: {paddingHorizontal: spacing.lg},
-  firstSegment: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
-  lastSegment: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
+  joinedTop: {borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0},
+  joinedBottom: {borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
 });

@@ -1,10 +1,11 @@
 import type {Bill} from '@permea/domain';
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {ActionHint} from '../../components/feedback/ActionHint';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useAction} from '../../hooks/useAction';
+import {useIsMountedRef} from '../../hooks/useIsMountedRef';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {PagedQueryResult} from '../../hooks/usePagedQuery';
 import {useProfile} from '../../hooks/useProfile';
@@ -38,14 +39,7 @@ function YearButtons({billsQuery: {data: bills = [], pagination}}: Pick<Props, '
   const profile = useProfile();
   const timeZone = useTimeZone();
   const [selectedYear, setSelectedYear] = useState<number>();
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   const exportAction = useAction(async (year: number) => {
     setSelectedYear(year);
