@@ -56,7 +56,7 @@ test('screens are live again after a reconnect', async ({app, context}) => {
   await expect(app.getText('Offline')).toBeHidden();
 });
 
-test('a launch with a silent server shows the cached Home and the Offline banner', async ({
+test('a launch with an unresponsive server shows the cached Home and the Offline banner', async ({
   app,
   page,
 }) => {
@@ -68,7 +68,7 @@ test('a launch with a silent server shows the cached Home and the Offline banner
   await expect(app.getText('Awaiting confirmation')).toBeVisible();
 });
 
-test("a callable's timeout reveals a silent server", async ({app, page}) => {
+test("a callable's timeout shows the Offline banner", async ({app, page}) => {
   await app.getText('Awaiting confirmation').click();
   await page.route(BACKEND_URL_PATTERN, () => {});
 

@@ -1,6 +1,22 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {createTestUser, getAsset, getUserAssets, seedAsset, seedRequest} from '../../helpers/seed';
-import {fillField, pressButton, pressRadio, pressSwitch, renderApp} from '../helpers';
+import {
+  createTestUser,
+  getAsset,
+  getUserAssets,
+  OTHER_ADDRESS,
+  seedAsset,
+  seedRequest,
+} from '../../helpers/seed';
+import {
+  fillAddress,
+  fillField,
+  fillRequiredAssetFields,
+  pressButton,
+  pressRadio,
+  pressSwitch,
+  renderApp,
+  waitForSingleItem,
+} from '../helpers';
 
 let user;
 
@@ -8,21 +24,10 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-function waitForStoredAsset() {
-  return waitFor(async () => {
-    const assets = await getUserAssets(user.id);
-    expect(assets).toHaveLength(1);
-    return assets[0];
-  });
-}
+const waitForStoredAsset = () => waitForSingleItem(() => getUserAssets(user.id));
 
 describe('Add asset', () => {
   beforeEach(() => renderApp(user, {name: 'AssetAdd'}));
-
-  async function fillRequiredFields() {
-    await pressRadio('Skid');
-    await fillField('Nickname', 'Plant skid');
-  }
 
   it('stores the trimmed fields', async () => {
     await pressRadio('Skid');
@@ -39,7 +44,7 @@ describe('Add asset', () => {
   });
 
   it('stores the install date from the picker', async () => {
-    await fillRequiredFields();
+    await fillRequiredAssetFields('Plant skid');
     await pressButton(/Install date/);
     fireEvent(screen.getByTestId('DatePicker'), 'change', '2025-03-03');
 
@@ -49,7 +54,7 @@ describe('Add asset', () => {
   });
 
   it("steps the service interval from the type's default", async () => {
-    await fillRequiredFields();
+    await fillRequiredAssetFields('Plant skid');
     await pressButton('Longer interval');
 
     await pressButton('Save asset');
@@ -58,19 +63,13 @@ describe('Add asset', () => {
   });
 
   it('stores the address of another site', async () => {
-    await fillRequiredFields();
+    await fillRequiredAssetFields('Plant skid');
     await pressSwitch('Installed at another address');
-    await fillField('Street address', '4 Mill Lane');
-    await fillField('City', 'Decatur');
-    await fillField('Postcode', '62521');
+    await fillAddress(OTHER_ADDRESS);
 
     await pressButton('Save asset');
 
-    expect((await waitForStoredAsset()).address).toEqual({
-      line: '4 Mill Lane',
-      city: 'Decatur',
-      postcode: '62521',
-    });
+    expect((await waitForStoredAsset()).address).toEqual(OTHER_ADDRESS);
   });
 
   it('requires a type', async () => {

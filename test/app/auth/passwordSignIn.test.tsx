@@ -38,7 +38,7 @@ describe('Sign in', () => {
     [{password: 'incorrect-password'}, 'Wrong e-mail or password.'],
     [{password: ''}, 'This is required.'],
     [{email: 'asha@example'}, 'Enter an e-mail address like name@example.com.'],
-  ])('answers %j with %j', async (fields, expectedError) => {
+  ])('rejects %j with %j', async (fields, expectedError) => {
     await signIn({...user, ...fields});
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
@@ -91,10 +91,13 @@ describe('Sign in', () => {
     expect(await screen.findByRole('button', {name: 'साइन इन करें'})).toBeOnTheScreen();
   });
 
-  it('has light status bar content only while it is focused', async () => {
+  it('has light status bar content while it is focused', async () => {
     await screen.findByLabelText('E-mail');
-    expect(getStatusBarStyle()).toBe('light-content');
 
+    expect(getStatusBarStyle()).toBe('light-content');
+  });
+
+  it('restores dark status bar content when it loses focus', async () => {
     await pressButton('Create an account');
 
     expect(getStatusBarStyle()).toBe('dark-content');

@@ -31,7 +31,7 @@ async function openSheet() {
   await pressButton('Apply gift card');
 }
 
-it('says how much a card will cover and what will be left to pay', async () => {
+it('shows the redemption amount and the remaining total', async () => {
   await seedGiftCard({userId: user.id, balance: 100});
 
   await openSheet();
@@ -49,7 +49,7 @@ it('preselects the card that expires first', async () => {
   expect(await screen.findByRole('radio', {name: /Covers \$10\.00/})).toBeChecked();
 });
 
-it('takes only the remaining amount from a second card', async () => {
+it('debits only the remaining amount from a second card', async () => {
   const firstCard = await seedGiftCard({userId: user.id, balance: 50, expiresAt: '2098-12-31'});
   const secondCard = await seedGiftCard({userId: user.id, balance: 50});
   await openSheet();
@@ -75,10 +75,10 @@ it.each([
   await openSheet();
 
   expect(await screen.findByRole('radio', {name: new RegExp(expectedReason)})).toBeDisabled();
-  expect(screen.queryByRole('button', {name: /^Apply \$/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /^Apply \$/})).not.toBeOnTheScreen();
 });
 
-it('takes a code at once when the user has no card', async () => {
+it('opens on the code form when the user has no card', async () => {
   const giftCard = await seedGiftCard();
   await openSheet();
 
@@ -157,7 +157,7 @@ it("shows a card's live state after the server refuses it", async () => {
   expect(await screen.findByRole('radio', {name: /No balance left/})).toBeDisabled();
 });
 
-it('says so when the bill is paid while the sheet is open', async () => {
+it('shows bill_not_payable when the bill is paid while the sheet is open', async () => {
   await seedGiftCard({userId: user.id});
   await openSheet();
 

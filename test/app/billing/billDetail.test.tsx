@@ -8,7 +8,7 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-async function openBill(fields = {}) {
+async function renderBill(fields = {}) {
   const bill = await seedBill({userId: user.id, ...fields});
   await renderApp(user, {name: 'BillDetail', params: {billId: bill.id}});
   await screen.findByText('Subtotal');
@@ -16,7 +16,7 @@ async function openBill(fields = {}) {
 }
 
 it('shows the full breakdown in order', async () => {
-  await openBill({giftCardApplied: 20, distanceKm: 12.5});
+  await renderBill({giftCardApplied: 20, distanceKm: 12.5});
 
   expect(screen.getAllByRole('group').map(row => row.props['aria-label'])).toEqual([
     'RO membrane, 1 × $40.00, $40.00',
@@ -35,26 +35,26 @@ it.each([
   [13.25, 0.18, 'Tax (18%), $2.39'],
   [140, 0.09975, 'Tax (9.975%), $13.97'],
 ])('rounds the half cent of %d at taxRate %d up', async (serviceCharge, taxRate, expectedRow) => {
-  await openBill({items: [], discounts: [], distanceFee: 0, serviceCharge, taxRate});
+  await renderBill({items: [], discounts: [], distanceFee: 0, serviceCharge, taxRate});
 
   expect(screen.getByLabelText(expectedRow)).toBeOnTheScreen();
 });
 
 it('shows the calculated total when the stored one differs', async () => {
-  await openBill({total: 99});
+  await renderBill({total: 99});
 
   expect(screen.getByLabelText('Total, $68.20')).toBeOnTheScreen();
-  expect(screen.queryByText('$99.00')).toBeNull();
+  expect(screen.queryByText('$99.00')).not.toBeOnTheScreen();
 });
 
 it("formats amounts in the bill's currency", async () => {
-  await openBill({currency: 'INR'});
+  await renderBill({currency: 'INR'});
 
   expect(screen.getByLabelText('Total, ₹68.20')).toBeOnTheScreen();
 });
 
 it("shows the provider's payment instructions on an unpaid bill", async () => {
-  await openBill();
+  await renderBill();
 
   expect(screen.getByText(/^Pay your technician, or by bank transfer/)).toBeOnTheScreen();
 });
@@ -63,17 +63,17 @@ it.each([
   ['paid', 'Paid in full'],
   ['void', 'This bill was cancelled'],
 ])('offers no way to pay once the bill becomes %s', async (status, expectedNote) => {
-  const bill = await openBill();
+  const bill = await renderBill();
 
   await updateDocument(`bills/${bill.id}`, {status});
 
   expect(await screen.findByText(expectedNote)).toBeOnTheScreen();
-  expect(screen.queryByText('How to pay')).toBeNull();
-  expect(screen.queryByRole('button', {name: 'Apply gift card'})).toBeNull();
+  expect(screen.queryByText('How to pay')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Apply gift card'})).not.toBeOnTheScreen();
 });
 
 it('disables Apply gift card offline, with the reason', async () => {
-  await openBill();
+  await renderBill();
 
   await goOffline();
 
@@ -85,7 +85,7 @@ it('disables Apply gift card offline, with the reason', async () => {
 
 it('opens its request', async () => {
   const request = await seedRequest({userId: user.id, status: 'cancelled'});
-  await openBill({requestId: request.id});
+  await renderBill({requestId: request.id});
 
   await pressButton(/View request/);
 

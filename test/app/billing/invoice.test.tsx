@@ -16,6 +16,7 @@ import {
   renderApp,
   restartApp,
   spyOnErrorLog,
+  waitForSharedFile,
 } from '../helpers';
 
 const INVOICE_URL = 'https://invoices.example.com/1.pdf';
@@ -29,7 +30,7 @@ beforeEach(async () => {
   device.fileClient.responses.set(INVOICE_URL, PDF_CONTENT);
 });
 
-async function openInvoice(fields = {}) {
+async function renderInvoice(fields = {}) {
   const bill = await seedBill({userId: user.id, invoiceUrl: INVOICE_URL, ...fields});
   await renderApp(user, {name: 'Invoice', params: {billId: bill.id}});
   return bill;
@@ -41,14 +42,13 @@ function getViewedContent() {
 
 async function shareInvoice() {
   await pressButton('Share invoice');
-  await waitFor(() => expect(device.fileClient.sharedFiles).toHaveLength(1));
-  const [{path, ...sharedFile}] = device.fileClient.sharedFiles;
+  const {path, ...sharedFile} = await waitForSharedFile();
   return {...sharedFile, fileName: path.split('/').at(-1)};
 }
 
 describe('source', () => {
   it('shows the PDF at an HTTPS invoiceUrl', async () => {
-    await openInvoice();
+    await renderInvoice();
 
     expect(await waitFor(getViewedContent)).toBe(PDF_CONTENT);
   });
@@ -56,7 +56,7 @@ describe('source', () => {
   it.each([undefined, 'http://invoices.example.com/1.pdf'])(
     'shows the generated PDF when invoiceUrl is %s',
     async invoiceUrl => {
-      await openInvoice({invoiceUrl});
+      await renderInvoice({invoiceUrl});
 
       expect(await waitFor(getViewedContent)).toMatch(/^%PDF-.*%%EOF\s*$/s);
     },
@@ -66,7 +66,7 @@ describe('source', () => {
 describe('sharing', () => {
   it("names the file after the request's reference and the bill id", async () => {
     const request = await seedRequest({userId: user.id, reference: 'SR-19846'});
-    await openInvoice({id: `${generateId()}a1b2c3`, requestId: request.id});
+    await renderInvoice({id: `${generateId()}a1b2c3`, requestId: request.id});
 
     expect(await shareInvoice()).toEqual({
       fileName: 'Invoice-SR-19846-A1B2C3.pdf',
@@ -80,7 +80,7 @@ describe('sharing', () => {
       'https://invoices.example.com/%E5%8F%91%E7%A5%A8.pdf',
       PDF_CONTENT,
     );
-    await openInvoice({
+    await renderInvoice({
       invoiceUrl: 'https://invoices.example.com/发票.pdf',
       invoiceNumber: '2027/14',
     });
@@ -111,7 +111,7 @@ describe('cache', () => {
     expect(await screen.findByTestId('PdfView')).toHaveProp('path', path);
     expect(
       screen.queryByText(new RegExp(request.reference), {includeHiddenElements: true}),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -119,7 +119,7 @@ describe('cache', () => {
     ['total', {giftCardApplied: 20, total: 48.2}],
     ['invoiceUrl', {invoiceUrl: `${INVOICE_URL}?revision=2`}],
   ])('downloads the invoice again when %s changes', async (_fieldName, fields) => {
-    const bill = await openInvoice();
+    const bill = await renderInvoice();
     await screen.findByTestId('PdfView');
     device.fileClient.responses.set(fields.invoiceUrl ?? INVOICE_URL, REVISED_PDF_CONTENT);
 
@@ -161,7 +161,7 @@ describe('cache', () => {
       await waitFor(() => expect(device.fileClient.files.size).toBe(0));
     });
 
-    it('says offline that an invoice that was never opened is not saved', async () => {
+    it('shows the offline state for an uncached invoice', async () => {
       await goOffline();
 
       await pressButton('Open invoice');
@@ -193,7 +193,7 @@ describe('failures', () => {
   ])('shows an error and leaves no file after %s', async (_description, response) => {
     device.fileClient.responses.set(INVOICE_URL, response);
 
-    await openInvoice();
+    await renderInvoice();
 
     expect(await screen.findByText('We could not download the file.')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();
@@ -201,7 +201,7 @@ describe('failures', () => {
   });
 
   it('deletes a file that the viewer cannot read', async () => {
-    await openInvoice();
+    await renderInvoice();
 
     fireEvent(await screen.findByTestId('PdfView'), 'error', new Error('Load pdf failed'));
 
@@ -211,7 +211,7 @@ describe('failures', () => {
 
   it('shows the invoice when Retry succeeds', async () => {
     failNextCall('getInvoicePdf');
-    await openInvoice({invoiceUrl: undefined});
+    await renderInvoice({invoiceUrl: undefined});
 
     await pressButton('Retry');
 

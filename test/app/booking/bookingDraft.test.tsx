@@ -94,7 +94,7 @@ describe('a restored draft', () => {
     expect(await screen.findByLabelText('Describe the problem')).toHaveDisplayValue('');
   });
 
-  it('leaves Home once its submission turns out to have committed', async () => {
+  it('is removed from Home when its submission has committed', async () => {
     const {id} = await seedRequest({userId: user.id, assetId: draft.assetId});
 
     await renderWithDraft(user, {...draft, requestId: id, submittedRequestIds: [id]});

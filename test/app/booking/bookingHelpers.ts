@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {BookingDraft} from '../../../src/store/bookingDraft';
 import type {LabelledSlot} from '../../helpers/labelledSlots';
-import {getUserRequests} from '../../helpers/seed';
-import {pressButton, pressRadio, renderApp} from '../helpers';
+import {getUserRequests, updateDocument} from '../../helpers/seed';
+import {interceptNextCall, pressButton, pressRadio, renderApp, waitForSingleItem} from '../helpers';
 
 /** Renders the app with a stored booking `draft`, on Home or with `routeNames` above it. */
 export async function renderWithDraft(user, draft: BookingDraft, ...routeNames: string[]) {
@@ -29,9 +29,14 @@ export async function selectSlot(slot: LabelledSlot) {
 }
 
 export function waitForStoredRequest(userId: string) {
-  return waitFor(async () => {
-    const requests = await getUserRequests(userId);
-    expect(requests).toHaveLength(1);
-    return requests[0];
-  });
+  return waitForSingleItem(() => getUserRequests(userId));
+}
+
+export function markSlotFull({id, capacity}: LabelledSlot) {
+  return updateDocument(`slots/${id}`, {booked: capacity});
+}
+
+/** Another customer's booking commits while the next call to `name` is in flight. */
+export function markSlotFullDuringNextCall(name: string, slot: LabelledSlot) {
+  interceptNextCall(name, forwardRequest => markSlotFull(slot).then(forwardRequest));
 }

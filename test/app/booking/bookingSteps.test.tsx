@@ -3,12 +3,14 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {deleteLabelledSlots, getProviderTime, seedLabelledSlot} from '../../helpers/labelledSlots';
 import {
   createTestUser,
+  OTHER_ADDRESS,
   seedAsset,
   seedRequest,
   TEST_ADDRESS,
   updateDocument,
 } from '../../helpers/seed';
 import {
+  addAsset,
   fillField,
   goOffline,
   pressButton,
@@ -17,8 +19,6 @@ import {
   returnToForeground,
 } from '../helpers';
 import {renderWithDraft, selectDate, selectSlot, waitForStoredRequest} from './bookingHelpers';
-
-const SITE_ADDRESS = {line: '4 Mill Lane', city: 'Decatur', postcode: '62521'};
 
 let user;
 let draft;
@@ -32,13 +32,6 @@ beforeEach(async () => {
 afterEach(deleteLabelledSlots);
 
 describe('step 1', () => {
-  async function addSkid() {
-    await pressButton('Add asset');
-    await pressRadio('Skid');
-    await fillField('Nickname', 'Plant skid');
-    await pressButton('Save asset');
-  }
-
   it('preselects a sole asset', async () => {
     await renderApp(user);
 
@@ -50,7 +43,7 @@ describe('step 1', () => {
   it('can continue with an asset that is added from it', async () => {
     await renderApp(user, {name: 'BookingAsset'});
 
-    await addSkid();
+    await addAsset('Plant skid');
 
     expect(await screen.findByRole('radio', {name: /Plant skid/})).toBeChecked();
     await waitFor(() => expect(screen.getByRole('button', {name: 'Continue'})).toBeEnabled());
@@ -61,7 +54,7 @@ describe('step 1', () => {
     await screen.findByText('Kitchen RO');
     await goOffline();
 
-    await addSkid();
+    await addAsset('Plant skid');
 
     expect(await screen.findByText('You can book once this asset has synced.')).toBeOnTheScreen();
   });
@@ -141,7 +134,7 @@ describe('step 3', () => {
     expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
   });
 
-  it('says so when the booking window has no slot', async () => {
+  it('shows the empty state when the booking window has no slot', async () => {
     await screen.findByLabelText('Next month');
     const futureMs = Date.now() + 400 * DAY_MS;
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(futureMs);
@@ -206,7 +199,7 @@ describe('steps 4 and 5', () => {
   });
 
   it("starts from the asset's own address", async () => {
-    await updateDocument(`assets/${draft.assetId}`, {address: SITE_ADDRESS});
+    await updateDocument(`assets/${draft.assetId}`, {address: OTHER_ADDRESS});
 
     await renderWithDraft(user, draft, 'BookingContact');
 
@@ -214,7 +207,7 @@ describe('steps 4 and 5', () => {
   });
 
   it('does not carry a typed address over to an asset at another site', async () => {
-    await seedAsset({userId: user.id, nickname: 'Plant skid', address: SITE_ADDRESS});
+    await seedAsset({userId: user.id, nickname: 'Plant skid', address: OTHER_ADDRESS});
     await renderWithDraft(user, draft, 'BookingContact');
     await fillField('Street address', '20 Lakeview Road');
     await pressButton('Continue');

@@ -12,7 +12,7 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-const openGiftCards = () => renderApp(user, {name: 'GiftCardList'});
+const renderGiftCardList = () => renderApp(user, {name: 'GiftCardList'});
 
 async function submitCode(code: string) {
   await fillField('Gift card code', code);
@@ -21,7 +21,7 @@ async function submitCode(code: string) {
 
 describe('list', () => {
   it('shows the empty state', async () => {
-    await openGiftCards();
+    await renderGiftCardList();
 
     expect(await screen.findByText('No gift cards yet')).toBeOnTheScreen();
   });
@@ -29,7 +29,7 @@ describe('list', () => {
   it('shows the balance and expiry of an active card', async () => {
     await seedGiftCard({userId: user.id, initialValue: 50, balance: 35});
 
-    await openGiftCards();
+    await renderGiftCardList();
 
     expect(await screen.findByText('$35.00')).toBeOnTheScreen();
     expect(screen.getByText('of $50.00')).toBeOnTheScreen();
@@ -42,15 +42,15 @@ describe('list', () => {
   ])('lists a card as %s', async (expectedStatus, fields) => {
     await seedGiftCard({userId: user.id, ...fields});
 
-    await openGiftCards();
+    await renderGiftCardList();
 
     expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
-    expect(screen.queryByText(/^Valid until/)).toBeNull();
+    expect(screen.queryByText(/^Valid until/)).not.toBeOnTheScreen();
   });
 });
 
 describe('code form', () => {
-  beforeEach(openGiftCards);
+  beforeEach(renderGiftCardList);
 
   it('groups a pasted code in fours', async () => {
     await fillField('Gift card code', 'abcd-efgh 2345-jkmn');
@@ -76,7 +76,7 @@ describe('code form', () => {
     expect(screen.getByLabelText('Gift card code')).toHaveDisplayValue('');
   });
 
-  it('says so when the card is already in the account', async () => {
+  it('reports a card that is already in the account', async () => {
     const giftCard = await seedGiftCard({userId: user.id});
     await screen.findByText('$20.00');
 
@@ -119,7 +119,7 @@ describe('code form', () => {
     expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
   });
 
-  it('ends in success when Retry follows a lost response', async () => {
+  it('succeeds when Retry follows a lost response', async () => {
     const giftCard = await seedGiftCard();
     dropNextResponse('claimGiftCard');
     await submitCode(giftCard.code);

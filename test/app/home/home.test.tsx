@@ -35,7 +35,7 @@ describe('the next appointment', () => {
     expect(await screen.findByText('Kitchen RO · Inspection')).toBeOnTheScreen();
   });
 
-  it('says when no visit is booked', async () => {
+  it('shows the empty state when no visit is booked', async () => {
     await seedAsset({userId: user.id});
 
     await renderApp(user);

@@ -13,6 +13,7 @@ import {
   device,
   expireSession,
   failNextCall,
+  findSignInButton,
   goOffline,
   goOnline,
   interceptNextCall,
@@ -54,7 +55,7 @@ describe('push token', () => {
     await waitForPushTokens(user.id, [pushToken]);
   });
 
-  it('leaves the first account when a second one signs in on the same phone', async () => {
+  it('is removed from the first account when a second one signs in on the same phone', async () => {
     const firstUser = await createTestUser({pushTokens: [pushToken]});
     const secondUser = await createTestUser();
     await renderApp(firstUser);
@@ -67,7 +68,7 @@ describe('push token', () => {
     expect((await getUser(firstUser.id)).pushTokens).toEqual([]);
   });
 
-  it('leaves the first account while the second one is in profile setup', async () => {
+  it('is removed from the first account while the second one is in profile setup', async () => {
     const firstUser = await createTestUser({pushTokens: [pushToken]});
 
     await renderApp(await createAuthUser());
@@ -85,7 +86,7 @@ describe('push token', () => {
 
     await renderApp(user, {name: 'Profile'});
 
-    await screen.findByRole('button', {name: 'Sign in'});
+    await findSignInButton();
     await registration;
     expect((await getUser(user.id)).pushTokens).toEqual([]);
   });
@@ -97,7 +98,7 @@ describe('push token', () => {
 
     await pressButton('Sign out');
 
-    await screen.findByRole('button', {name: 'Sign in'});
+    await findSignInButton();
     expect((await getUser(user.id)).pushTokens).toEqual([otherToken]);
   });
 

@@ -10,11 +10,11 @@ import {
   updateDocument,
 } from '../../helpers/seed';
 import {
+  addAsset,
   fillField,
   goOffline,
   goOnline,
   pressButton,
-  pressRadio,
   pressTab,
   renderApp,
   restartApp,
@@ -31,11 +31,8 @@ beforeEach(async () => {
   await goOffline();
 });
 
-async function addAsset(nickname) {
-  await pressButton('Add asset');
-  await pressRadio('Skid');
-  await fillField('Nickname', nickname);
-  await pressButton('Save asset');
+async function addUnsyncedAsset(nickname) {
+  await addAsset(nickname);
   await screen.findByText(nickname);
 }
 
@@ -66,7 +63,7 @@ async function flushQueue() {
   );
 }
 
-/** Flushes the queue, runs `beforeReplay`, and restarts as if the app had died before any acknowledgement. */
+/** Flushes the queue, runs `beforeReplay`, and restarts as if the app had crashed before any acknowledgement. */
 async function replayQueue(beforeReplay = async () => {}) {
   const storedQueue = await AsyncStorage.getItem(getQueueKey());
   await flushQueue();
@@ -81,7 +78,7 @@ async function findStoredAssets(nickname) {
 }
 
 it('shows an asset that was added offline as not synced, also after a restart', async () => {
-  await addAsset('Plant skid');
+  await addUnsyncedAsset('Plant skid');
 
   await restartApp();
   await pressTab('Assets');
@@ -96,7 +93,7 @@ it('hides an asset that was deleted offline', async () => {
 });
 
 it('sends the mutations in order on reconnect', async () => {
-  await addAsset('Plant skid');
+  await addUnsyncedAsset('Plant skid');
   await editModel('Plant skid', 'First');
   await editModel('Plant skid', 'Second');
   await deleteAsset('Kitchen RO');
@@ -107,7 +104,7 @@ it('sends the mutations in order on reconnect', async () => {
 });
 
 it('duplicates nothing when a create is replayed', async () => {
-  await addAsset('Plant skid');
+  await addUnsyncedAsset('Plant skid');
 
   await replayQueue();
 
@@ -116,7 +113,7 @@ it('duplicates nothing when a create is replayed', async () => {
 });
 
 it('does not recreate an asset that was deleted before its create is replayed', async () => {
-  await addAsset('Plant skid');
+  await addUnsyncedAsset('Plant skid');
 
   await replayQueue(async () => {
     const [{id}] = await findStoredAssets('Plant skid');
@@ -152,7 +149,7 @@ describe('a delete of an asset that has since been booked', () => {
   });
 
   it('does not block the next mutation', async () => {
-    await addAsset('Plant skid');
+    await addUnsyncedAsset('Plant skid');
 
     await flushQueue();
 

@@ -87,7 +87,7 @@ describe('after a restart while offline', () => {
   it.each([
     ['corrupt', '{"version":1,"items":[{'],
     ['old-version', '{"version":0,"items":[],"skippedCount":0,"savedAt":0}'],
-  ])('treats a %s cache entry as nothing saved', async (_, json) => {
+  ])('treats a %s cache entry as a cache miss', async (_, json) => {
     await restartOffline();
     await AsyncStorage.setItem(`user/${user.id}/cache/assets?all`, json);
 

@@ -18,7 +18,7 @@ function writeList(name, {text = 'text', savedAt = 0}) {
   writeCache(createListQuery(name), {items: [{id: 'item', text}], skippedCount: 0, savedAt});
 }
 
-function overfillCache() {
+function exceedEntryLimit() {
   for (let index = 0; index <= MAX_CACHE_ENTRY_COUNT; index += 1) {
     writeList(`list${index}`, {savedAt: index});
   }
@@ -39,7 +39,7 @@ it('reads a document from the newest list that contains it', () => {
 });
 
 it('evicts the oldest entries above the bound', () => {
-  overfillCache();
+  exceedEntryLimit();
 
   pruneCache(() => false);
 
@@ -48,14 +48,14 @@ it('evicts the oldest entries above the bound', () => {
 });
 
 it('keeps an active entry, however old', () => {
-  overfillCache();
+  exceedEntryLimit();
 
   pruneCache(key => key === getQueryKey(createListQuery('list0')));
 
   expect(readCache(createListQuery('list0'))).toBeDefined();
 });
 
-it('removes an entry that outgrows the size limit', () => {
+it('removes an entry that exceeds the size limit', () => {
   writeList('list', {});
 
   writeList('list', {text: 'x'.repeat(600_000)});

@@ -6,11 +6,12 @@ import {
   device,
   expireSession,
   fillField,
+  fillRequiredAssetFields,
+  findSignInButton,
   firebase,
   goOffline,
   goOnline,
   pressButton,
-  pressRadio,
   readStorageText,
   renderApp,
   restartApp,
@@ -63,8 +64,7 @@ describe('a queued mutation of an expired session', () => {
     await renderApp(user, {name: 'AssetAdd'});
     await waitUntilStored('assets?all', 'requests?open');
     await goOffline();
-    await pressRadio('Skid');
-    await fillField('Nickname', 'Plant skid');
+    await fillRequiredAssetFields('Plant skid');
     await pressButton('Save asset');
     await screen.findByText('Not synced');
     await expireSession(user);
@@ -112,7 +112,7 @@ describe('sign-out', () => {
 
   async function signOutFromProfile() {
     await pressButton('Sign out');
-    await screen.findByRole('button', {name: 'Sign in'});
+    await findSignInButton();
   }
 
   it("leaves none of the account's data in storage", async () => {

@@ -3,6 +3,7 @@ import {createTestUser, getUser, seedAsset, seedGiftCard, seedRequest} from '../
 import {
   failNextCall,
   fillField,
+  findSignInButton,
   goOffline,
   interceptNextCall,
   pressButton,
@@ -10,8 +11,6 @@ import {
 } from '../helpers';
 
 const PENDING_TITLE = 'Your account is due to be deleted';
-
-const findSignInButton = () => screen.findByRole('button', {name: 'Sign in'});
 
 let user;
 

@@ -17,7 +17,7 @@ import {
 
 let user;
 
-async function openProfile(userFields?) {
+async function renderProfile(userFields?) {
   user = await createTestUser(userFields);
   await renderApp(user, {name: 'Profile'});
   await screen.findByText(user.email);
@@ -28,7 +28,7 @@ function waitForStoredUser(expectedFields) {
 }
 
 describe('Profile', () => {
-  beforeEach(() => openProfile());
+  beforeEach(() => renderProfile());
 
   it.each(['Bills', 'Gift cards'])('opens %s', async title => {
     await pressButton(title);
@@ -77,7 +77,7 @@ describe('Profile', () => {
 });
 
 describe('an unverified e-mail address', () => {
-  beforeEach(() => openProfile({emailVerified: false}));
+  beforeEach(() => renderProfile({emailVerified: false}));
 
   it('can be sent the link again', async () => {
     await pressButton('Resend');
@@ -86,7 +86,7 @@ describe('an unverified e-mail address', () => {
     expect(await getAuthEmailTypes(user.email)).toEqual(['VERIFY_EMAIL']);
   });
 
-  it('loses its banner when the user returns after verifying it', async () => {
+  it('has no banner when the user returns after verifying it', async () => {
     const banner = screen.getByText('Verify your e-mail');
     await adminAuth.updateUser(user.id, {emailVerified: true});
 
@@ -97,7 +97,7 @@ describe('an unverified e-mail address', () => {
 });
 
 describe('language', () => {
-  beforeEach(() => openProfile());
+  beforeEach(() => renderProfile());
 
   async function selectHindi() {
     await pressButton(/Language/);

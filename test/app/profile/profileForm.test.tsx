@@ -4,13 +4,16 @@ import {
   createAuthUser,
   createTestUser,
   getUser,
+  OTHER_ADDRESS,
   TEST_ADDRESS,
   updateDocument,
 } from '../../helpers/seed';
 import {
   device,
   expireSession,
+  fillAddress,
   fillField,
+  findSignInButton,
   goOffline,
   pressButton,
   renderApp,
@@ -30,9 +33,7 @@ describe('Profile setup', () => {
   async function completeSetup() {
     await fillField('Full name', ' Mei Tan ');
     await fillField('Phone', '217 555 0199');
-    await fillField('Street address', '4 Mill Lane');
-    await fillField('City', 'Decatur');
-    await fillField('Postcode', '62521');
+    await fillAddress(OTHER_ADDRESS);
     await pressButton('Save and continue');
     await screen.findByText('Hello, Mei');
     return getUser(user.id);
@@ -68,11 +69,7 @@ describe('Profile setup', () => {
     await pressButton('Use my location');
     await screen.findByText('Location access is off. The address you type is enough.');
 
-    expect((await completeSetup()).address).toEqual({
-      line: '4 Mill Lane',
-      city: 'Decatur',
-      postcode: '62521',
-    });
+    expect((await completeSetup()).address).toEqual(OTHER_ADDRESS);
   });
 
   it('links to the system settings when the location permission is denied', async () => {
@@ -115,7 +112,7 @@ describe('Profile setup', () => {
   it('offers sign-out', async () => {
     await pressButton('Sign out');
 
-    expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+    expect(await findSignInButton()).toBeOnTheScreen();
   });
 });
 

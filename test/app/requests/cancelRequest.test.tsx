@@ -31,6 +31,16 @@ async function enterOtherReason(text: string) {
   await fillField('Your reason', text);
 }
 
+function showKeyboard() {
+  act(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', {endCoordinates: {screenY: 400, height: 260}}),
+  );
+}
+
+function hideKeyboard() {
+  act(() => DeviceEventEmitter.emit('keyboardWillHide', {}));
+}
+
 describe('reason', () => {
   it('is required', async () => {
     await renderCancelSheet();
@@ -63,16 +73,22 @@ describe('reason', () => {
     expect(screen.getByLabelText('Your reason').props.value).toBe(text);
   });
 
-  it('hides its options only while the keyboard is open', async () => {
+  it('hides its options when the keyboard opens', async () => {
     await renderCancelSheet();
     await enterOtherReason('We are moving house.');
 
-    act(() =>
-      DeviceEventEmitter.emit('keyboardWillShow', {endCoordinates: {screenY: 400, height: 260}}),
-    );
-    expect(screen.queryAllByRole('radio')).toHaveLength(0);
+    showKeyboard();
 
-    act(() => DeviceEventEmitter.emit('keyboardWillHide', {}));
+    expect(screen.queryAllByRole('radio')).toHaveLength(0);
+  });
+
+  it('restores its options when the keyboard closes', async () => {
+    await renderCancelSheet();
+    await enterOtherReason('We are moving house.');
+    showKeyboard();
+
+    hideKeyboard();
+
     expect(screen.queryAllByRole('radio')).toHaveLength(4);
   });
 

@@ -3,5 +3,6 @@ export * from './billing';
 export * from './booking';
 export * from './copies';
 export * from './getters';
+export * from './notifications';
 export * from './users';
 export {generateId, updateDocument} from './documents';

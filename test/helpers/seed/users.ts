@@ -1,8 +1,9 @@
-import type {Notification, User} from '@permea/domain';
+import type {User} from '@permea/domain';
 import {adminAuth} from '../admin';
-import {generateId, writeDocument, type OwnedFields} from './documents';
+import {generateId, writeDocument} from './documents';
 
 export const TEST_ADDRESS = {line: '18 Lakeview Road', city: 'Springfield', postcode: '62704'};
+export const OTHER_ADDRESS = {line: '4 Mill Lane', city: 'Decatur', postcode: '62521'};
 
 type Credentials = {id: string; email: string; password: string};
 type AuthFields = Partial<Credentials> & {emailVerified?: boolean};
@@ -37,16 +38,4 @@ export async function createTestUser(
     ...userFields,
   });
   return {...user, ...credentials};
-}
-
-export function seedNotification(fields: OwnedFields<Notification>): Promise<Notification> {
-  return writeDocument<Notification>('notifications', {
-    id: generateId(),
-    kind: 'status',
-    title: 'Booking confirmed',
-    body: 'Kitchen RO, Tue, 12 Jan, 10:00 AM.',
-    sentAt: Date.now(),
-    read: false,
-    ...fields,
-  });
 }
