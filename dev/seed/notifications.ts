@@ -5,7 +5,8 @@ import {
   type ServiceRequest,
   type StatusEvent,
 } from '@permea/domain';
-import {getMessages, localizeVisit, type Visit} from '../../functions/src/i18n/localizeVisit';
+import type {Visit} from '../../functions/src/i18n/localizeVisit';
+import {formatStatusNotification} from '../../functions/src/notifications/formatStatusNotification';
 import {formatReminder, getDueReminderId} from '../../functions/src/notifications/reminders';
 import {PROVIDER} from './provider';
 import type {RequestHistory} from './requests';
@@ -21,15 +22,10 @@ function createStatusNotification(
   request: ServiceRequest,
   event: StatusEvent,
 ): Omit<Notification, 'read'> {
-  const messages = getMessages('en');
   return {
-    id: `${request.id}_${event.id}`,
+    ...formatStatusNotification(createVisit(request, event.at), event),
     userId: request.userId,
     requestId: request.id,
-    kind: 'status',
-    requestStatus: event.status,
-    title: messages.statusTitles[event.status],
-    body: messages.statusBodies[event.status](localizeVisit(createVisit(request, event.at))),
     sentAt: event.at,
   };
 }

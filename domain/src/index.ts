@@ -12,6 +12,7 @@ export * from './documents/slot';
 export * from './documents/user';
 export * from './format/address';
 export * from './format/dates';
+export * from './format/fileName';
 export * from './format/invoiceNumber';
 export * from './format/money';
 export * from './input/fields';

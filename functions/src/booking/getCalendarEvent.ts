@@ -1,5 +1,6 @@
 import {
   formatPostalAddress,
+  sanitizeFileName,
   serviceRequestSchema,
   type CallableInput,
   type GeneratedFile,
@@ -53,7 +54,7 @@ export async function getCalendarEvent(
     status: EVENT_STATUSES[request.status] ?? ICalEventStatus.CONFIRMED,
   });
   return {
-    fileName: `Visit-${request.reference.replace(/[^\w-]+/g, '-')}.ics`,
+    fileName: `Visit-${sanitizeFileName(request.reference)}.ics`,
     contentBase64: Buffer.from(calendar.toString()).toString('base64'),
   };
 }

@@ -23,8 +23,10 @@ export const en: Messages = {
     confirmed: ({asset, startTime}) => `${asset}, ${startTime}.`,
     assigned: ({asset, startTime, technician = 'A technician'}) =>
       `${technician} will service ${asset} on ${startTime}.`,
-    in_progress: ({asset, technician = 'A technician'}) => `${technician} is working on ${asset}.`,
-    completed: ({asset}) => `${asset} is ready to use.`,
+    in_progress: ({asset, startTime, technician = 'A technician'}) =>
+      `${technician} is working on ${asset}, booked for ${startTime}.`,
+    completed: ({asset, startTime, technician = 'A technician'}) =>
+      `${technician} finished work on ${asset}, booked for ${startTime}.`,
     cancelled: ({asset, startTime}) => `The visit for ${asset} on ${startTime} is cancelled.`,
   },
   finalReminderTitle: 'Visit in 2 hours',

@@ -24,9 +24,10 @@ export const hi: Messages = {
     confirmed: ({asset, startTime}) => `${asset}, ${startTime}।`,
     assigned: ({asset, startTime, technician = 'तकनीशियन'}) =>
       `${asset} की सर्विस ${startTime} बजे ${technician} द्वारा की जाएगी।`,
-    in_progress: ({asset, technician = 'तकनीशियन'}) =>
-      `${technician} ने ${asset} पर काम शुरू कर दिया है।`,
-    completed: ({asset}) => `${asset} इस्तेमाल के लिए तैयार है।`,
+    in_progress: ({asset, startTime, technician = 'तकनीशियन'}) =>
+      `${technician} ने ${asset} पर काम शुरू कर दिया है। विज़िट का समय: ${startTime}।`,
+    completed: ({asset, startTime, technician = 'तकनीशियन'}) =>
+      `${technician} ने ${asset} पर काम पूरा कर दिया है। विज़िट का समय: ${startTime}।`,
     cancelled: ({asset, startTime}) => `${asset} की ${startTime} बजे की विज़िट रद्द हो गई है।`,
   },
   finalReminderTitle: 'विज़िट 2 घंटे में है',

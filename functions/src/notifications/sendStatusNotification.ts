@@ -2,8 +2,8 @@ import {userSchema, type Asset, type ServiceRequest, type StatusEvent} from '@pe
 import type {Context} from '../context';
 import {findDocumentsById} from '../firestore/documents';
 import {getProvider} from '../firestore/provider';
-import {getMessages, localizeVisit} from '../i18n/localizeVisit';
 import {deliverNotification} from './deliverNotification';
+import {formatStatusNotification} from './formatStatusNotification';
 
 type StatusChange = {request: ServiceRequest; asset: Asset | undefined; event: StatusEvent};
 
@@ -20,16 +20,6 @@ export async function sendStatusNotification(
     return;
   }
 
-  const {language} = user;
-  const messages = getMessages(language);
-  const visit = localizeVisit({request, asset, language, timeZone, nowMs: context.getNowMs()});
-  await deliverNotification(context, {
-    id: `${request.id}_${event.id}`,
-    kind: 'status',
-    requestStatus: event.status,
-    title: messages.statusTitles[event.status],
-    body: messages.statusBodies[event.status](visit),
-    user,
-    request,
-  });
+  const visit = {request, asset, language: user.language, timeZone, nowMs: context.getNowMs()};
+  await deliverNotification(context, {...formatStatusNotification(visit, event), user, request});
 }
