@@ -1,7 +1,7 @@
 import {createDateFormatter, DAY_MS} from '@permea/domain';
 
-const english = createDateFormatter('America/Chicago', 'en');
-const hindi = createDateFormatter('America/Chicago', 'hi');
+const englishFormatter = createDateFormatter('America/Chicago', 'en');
+const hindiFormatter = createDateFormatter('America/Chicago', 'hi');
 
 function parseChicagoTime(time) {
   return Date.parse(`2027-01-12T${time}:00-06:00`);
@@ -17,7 +17,7 @@ describe('formatDate', () => {
     ['longWeekday', 'Tuesday, 12 January'],
     ['monthYear', 'January 2027'],
   ])('formats style %s as %s', (style, expected) => {
-    expect(english.formatDate(parseChicagoTime('23:30'), style)).toBe(expected);
+    expect(englishFormatter.formatDate(parseChicagoTime('23:30'), style)).toBe(expected);
   });
 
   it.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
@@ -30,7 +30,7 @@ describe('formatDate', () => {
   );
 
   it('uses Hindi names with ASCII digits', () => {
-    expect(hindi.formatDate('2027-01-12', 'longWeekday')).toBe('मंगलवार, 12 जनवरी');
+    expect(hindiFormatter.formatDate('2027-01-12', 'longWeekday')).toBe('मंगलवार, 12 जनवरी');
   });
 });
 
@@ -40,7 +40,7 @@ describe('formatTime', () => {
     ['12:00', '12:00 PM'],
     ['18:24', '6:24 PM'],
   ])('formats %s in English as %s', (time, expected) => {
-    expect(english.formatTime(parseChicagoTime(time))).toBe(expected);
+    expect(englishFormatter.formatTime(parseChicagoTime(time))).toBe(expected);
   });
 
   it.each([
@@ -51,7 +51,7 @@ describe('formatTime', () => {
     ['16:00', 'शाम 4:00'],
     ['20:00', 'रात 8:00'],
   ])('formats %s in Hindi as %s', (time, expected) => {
-    expect(hindi.formatTime(parseChicagoTime(time))).toBe(expected);
+    expect(hindiFormatter.formatTime(parseChicagoTime(time))).toBe(expected);
   });
 
   it('applies the offset on each side of a daylight saving transition', () => {
@@ -95,6 +95,6 @@ describe('isDeviceTimeZone', () => {
   ])('on a device %d minutes behind UTC returns %s', (offsetMinutes, expected) => {
     jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offsetMinutes);
 
-    expect(english.isDeviceTimeZone(parseChicagoTime('10:00'))).toBe(expected);
+    expect(englishFormatter.isDeviceTimeZone(parseChicagoTime('10:00'))).toBe(expected);
   });
 });

@@ -1,4 +1,4 @@
-import {indexes} from '../../firestore.indexes.json';
+import {fieldOverrides, indexes} from '../../firestore.indexes.json';
 import * as definitions from '../../src/services/queries/definitions';
 
 // The emulator does not enforce composite indexes, so the constraints are inspected instead.
@@ -42,4 +42,17 @@ const requiredIndexes = Object.entries(definitions)
 
 it.each([...new Set(requiredIndexes)])('declares the index %s', requiredIndex => {
   expect(declaredIndexes).toContain(requiredIndex);
+});
+
+it.each([
+  ['sendDueReminders', 'requests: status; slotStart ASCENDING'],
+  ['getBillsCsv', 'bills: userId; issuedAt DESCENDING'],
+])('declares the index of the %s query', (_functionName, requiredIndex) => {
+  expect(declaredIndexes).toContain(requiredIndex);
+});
+
+it.each(['signInCodes', 'rateLimits'])('declares a TTL policy on %s.expiresAt', collectionGroup => {
+  expect(fieldOverrides).toContainEqual(
+    expect.objectContaining({collectionGroup, fieldPath: 'expiresAt', ttl: true}),
+  );
 });

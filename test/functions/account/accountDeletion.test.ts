@@ -11,15 +11,20 @@ import {revokeSession} from '../support/revokeSession';
 const NOW_MS = Date.parse('2027-03-01T12:00Z');
 
 describe('requestAccountDeletion', () => {
-  it('sets deletionRequestedAt and clears the push tokens', async () => {
-    const context = await createAccountContext({pushTokens: ['token-1']});
+  it('sets deletionRequestedAt', async () => {
+    const context = await createAccountContext();
 
     await requestAccountDeletion(setClock(context, NOW_MS));
 
-    expect(await getUser(context.userId)).toMatchObject({
-      deletionRequestedAt: NOW_MS,
-      pushTokens: [],
-    });
+    expect(await getUser(context.userId)).toMatchObject({deletionRequestedAt: NOW_MS});
+  });
+
+  it('clears the push tokens', async () => {
+    const context = await createAccountContext({pushTokens: ['token-1']});
+
+    await requestAccountDeletion(context);
+
+    expect(await getUser(context.userId)).toMatchObject({pushTokens: []});
   });
 
   it('revokes the refresh tokens', async () => {

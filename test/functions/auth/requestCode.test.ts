@@ -1,5 +1,6 @@
 import {DAY_MS, MINUTE_MS} from '@permea/domain';
 import {requestCode} from '../../../functions/src/auth/requestCode';
+import {calculateHmac} from '../../../functions/src/hmac';
 import {adminFirestore} from '../../helpers/admin';
 import {createAuthUser, generateId} from '../../helpers/seed';
 import {createTestContext, setClock} from '../support/context';
@@ -31,11 +32,11 @@ it('sends a 6-digit code by SMTP', async () => {
 it('stores only a hash, an attempt count and an expiry', async () => {
   await requestCode(context, {email});
 
-  const {docs} = await adminFirestore.collection('signInCodes').get();
-  expect(docs[0].data()).toEqual({
+  const snapshot = await adminFirestore.doc(`signInCodes/${calculateHmac(context, email)}`).get();
+  expect(snapshot.data()).toEqual({
     codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
     attemptCount: 0,
-    expiresAt: expect.objectContaining({seconds: expect.any(Number)}),
+    expiresAt: expect.objectContaining({seconds: Date.parse('2027-03-01T12:10Z') / 1000}),
   });
 });
 
@@ -54,7 +55,7 @@ it('responds identically for a registered and an unregistered address', async ()
 it.each([
   [29_999, {rate_limited: 1}],
   [30_000, {success: 1}],
-])('answers a second request after %i ms with %j', async (delayMs, expectedOutcomes) => {
+])('responds to a second request after %i ms with %j', async (delayMs, expectedOutcomes) => {
   await requestCode(context, {email});
 
   const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
@@ -65,15 +66,18 @@ it.each([
 it.each([
   [DAY_MS - 1, {rate_limited: 1}],
   [DAY_MS, {success: 1}],
-])('answers an 11th request %i ms after the first with %j', async (delayMs, expectedOutcomes) => {
-  for (let index = 0; index < 10; index++) {
-    await requestCode(setClock(context, NOW_MS + index * MINUTE_MS), {email});
-  }
+])(
+  'responds to an 11th request %i ms after the first with %j',
+  async (delayMs, expectedOutcomes) => {
+    for (let index = 0; index < 10; index++) {
+      await requestCode(setClock(context, NOW_MS + index * MINUTE_MS), {email});
+    }
 
-  const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
+    const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
 
-  expect(await countOutcomes([call])).toEqual(expectedOutcomes);
-});
+    expect(await countOutcomes([call])).toEqual(expectedOutcomes);
+  },
+);
 
 it('sends at most 100 codes an hour for one IP address', async () => {
   const calls = Array.from({length: 101}, (_, index) =>

@@ -66,7 +66,7 @@ it('rejects a code that a newer one replaced', async () => {
 it.each([
   [10 * MINUTE_MS - 1, {success: 1}],
   [10 * MINUTE_MS, {invalid_code: 1}],
-])('answers the correct code after %i ms with %j', async (delayMs, expectedOutcomes) => {
+])('responds to the correct code after %i ms with %j', async (delayMs, expectedOutcomes) => {
   const call = verifyCode(setClock(context, NOW_MS + delayMs), {email, code});
 
   expect(await countOutcomes([call])).toEqual(expectedOutcomes);
@@ -76,10 +76,10 @@ it.each([
   [4, {success: 1}],
   [5, {invalid_code: 1}],
 ])(
-  'answers the correct code after %i concurrent failures with %j',
-  async (length, expectedOutcomes) => {
+  'responds to the correct code after %i concurrent failures with %j',
+  async (failureCount, expectedOutcomes) => {
     await Promise.allSettled(
-      Array.from({length}, () => verifyCode(context, {email, code: '999999'})),
+      Array.from({length: failureCount}, () => verifyCode(context, {email, code: '999999'})),
     );
 
     expect(await countOutcomes([verifyCode(context, {email, code})])).toEqual(expectedOutcomes);

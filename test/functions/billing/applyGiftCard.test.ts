@@ -40,7 +40,7 @@ it('applies the whole balance when it is less than the amount due', async () => 
   });
 });
 
-it('takes only the remaining amount from a second card', async () => {
+it('debits only the remaining amount from a second card', async () => {
   const firstInput = await createRedemptionInput({giftCard: {balance: 50}});
   const {id: giftCardId} = await seedGiftCard({userId, balance: 50});
   const secondInput = {...firstInput, redemptionId: generateId(), giftCardId};
@@ -63,17 +63,24 @@ it('returns the first result on a retry with the same redemptionId', async () =>
   expect(await getGiftCard(input.giftCardId)).toMatchObject({balance: 31.8});
 });
 
-it('uses the calculated total and logs a stored total that differs', async () => {
+it('uses the calculated total when the stored total differs', async () => {
   const input = await createRedemptionInput({bill: {total: 99}, giftCard: {balance: 100}});
 
   expect(await applyGiftCard(context, input)).toEqual({appliedAmount: 68.2});
+});
+
+it('logs a stored total that differs from the calculated total', async () => {
+  const input = await createRedemptionInput({bill: {total: 99}});
+
+  await applyGiftCard(context, input);
+
   expect(context.logger.warn).toHaveBeenCalledWith(expect.stringContaining(input.billId));
 });
 
 it.each([
   ['2027-03-31T23:30-05:00', {success: 1}],
   ['2027-04-01T00:00-05:00', {gift_card_expired: 1}],
-])('answers a card that expires on 31 March at %s with %j', async (time, expectedOutcomes) => {
+])('responds to a card that expires on 31 March at %s with %j', async (time, expectedOutcomes) => {
   const input = await createRedemptionInput({giftCard: {expiresAt: '2027-03-31'}});
 
   const call = applyGiftCard(setClock(context, time), input);

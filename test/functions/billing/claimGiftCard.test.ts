@@ -13,8 +13,10 @@ beforeEach(() => {
   context = createTestContext();
 });
 
-function claimUnknownCodes(length) {
-  return countOutcomes(Array.from({length}, () => claimGiftCard(context, {code: UNKNOWN_CODE})));
+function claimUnknownCodes(claimCount) {
+  return countOutcomes(
+    Array.from({length: claimCount}, () => claimGiftCard(context, {code: UNKNOWN_CODE})),
+  );
 }
 
 it('assigns an unclaimed card to the caller', async () => {

@@ -23,10 +23,13 @@ async function seedBilledRequest(requestFields, billFields = {}) {
   await seedBill({userId, requestId: request.id, issuedAt, ...billFields});
 }
 
+it('names the file after the year', async () => {
+  expect(await getBillsCsv(context, {year: 2027})).toMatchObject({fileName: 'Bills-2027.csv'});
+});
+
 it('has only a byte order mark and the header for a year without bills', async () => {
   const file = await getBillsCsv(context, {year: 2027});
 
-  expect(file.fileName).toBe('Bills-2027.csv');
   expect(decodeFile(file).trimEnd()).toBe(
     '\uFEFFInvoice number,Date,Reference,Asset,Service,Service address,Currency,Items,' +
       'Service charge,Distance fee,Discounts,Subtotal,Tax rate,Tax,Gift card applied,Total,Status',

@@ -80,3 +80,15 @@ it('keeps a request cancelled when a back-office confirmation races the cancella
 
   expect(await getRequest(requestId)).toMatchObject({status: 'cancelled'});
 });
+
+it('rejects a back-office confirmation that follows the cancellation', async () => {
+  const context = createTestContext();
+  const {id: requestId, reference} = await seedRequest({userId: context.userId});
+  await cancelBooking(context, {requestId, cancelReason: 'Away that day'});
+
+  await expect(confirmRequest(context.firestore, {reference})).rejects.toThrow(
+    'from cancelled to confirmed',
+  );
+
+  expect(await getRequest(requestId)).toMatchObject({status: 'cancelled'});
+});

@@ -73,7 +73,7 @@ it.each([
   [DAY_MS, {success: 1}],
   [60 * DAY_MS, {success: 1}],
   [60 * DAY_MS + 1, {slot_out_of_range: 1}],
-])('answers a lead time of %i ms with %j', async (leadTimeMs, expectedOutcomes) => {
+])('responds to a lead time of %i ms with %j', async (leadTimeMs, expectedOutcomes) => {
   const slot = await seedSlot();
   const input = await createBookingInput(context, {slotId: slot.id});
 
@@ -96,7 +96,7 @@ it.each([
   ['in_progress', {asset_has_open_request: 1}],
   ['completed', {success: 1}],
   ['cancelled', {success: 1}],
-])('answers an asset whose latest request is %s with %j', async (status, expectedOutcomes) => {
+])('responds to an asset whose latest request is %s with %j', async (status, expectedOutcomes) => {
   const {userId} = context;
   const asset = await seedAsset({userId, latestRequestId: `request-${status}`});
   await seedRequest({id: asset.latestRequestId, userId, assetId: asset.id, status});

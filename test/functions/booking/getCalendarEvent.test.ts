@@ -44,15 +44,25 @@ it.each([
   expect(await getEventProperties(request)).toMatchObject({STATUS: expectedStatus});
 });
 
-it('keeps UID and increases SEQUENCE after a reschedule', async () => {
-  const request = await seedRequest({userId});
-  const oldProperties = await getEventProperties(request);
+describe('after a reschedule', () => {
+  let request, oldProperties, newProperties;
 
-  await rescheduleBooking(context, {requestId: request.id, slotId: (await seedSlot()).id});
+  beforeAll(async () => {
+    request = await seedRequest({userId});
+    oldProperties = await getEventProperties(request);
+    await rescheduleBooking(context, {requestId: request.id, slotId: (await seedSlot()).id});
+    newProperties = await getEventProperties(request);
+  });
 
-  const newProperties = await getEventProperties(request);
-  expect([oldProperties.UID, newProperties.UID]).toEqual(Array(2).fill(`${request.id}@permea`));
-  expect(Number(newProperties.SEQUENCE)).toBeGreaterThan(Number(oldProperties.SEQUENCE));
+  it('keeps UID', () => {
+    const expectedUid = `${request.id}@permea`;
+
+    expect([oldProperties.UID, newProperties.UID]).toEqual([expectedUid, expectedUid]);
+  });
+
+  it('increases SEQUENCE', () => {
+    expect(Number(newProperties.SEQUENCE)).toBeGreaterThan(Number(oldProperties.SEQUENCE));
+  });
 });
 
 it('keeps a line break in a nickname from starting a property', async () => {

@@ -17,7 +17,7 @@ function seedBookedRequest(fields) {
   return seedRequest({userId: context.userId, slotId: oldSlot.id, ...fields});
 }
 
-function moveRequest(request, slot) {
+function rescheduleRequest(request, slot) {
   return rescheduleBooking(context, {requestId: request.id, slotId: slot.id});
 }
 
@@ -26,7 +26,7 @@ it.each(['requested', 'confirmed', 'assigned'])(
   async status => {
     const request = await seedBookedRequest({status});
 
-    await moveRequest(request, newSlot);
+    await rescheduleRequest(request, newSlot);
 
     expect(await getRequest(request.id)).toMatchObject({
       status: 'requested',
@@ -38,7 +38,7 @@ it.each(['requested', 'confirmed', 'assigned'])(
 );
 
 it('releases the old slot and reserves the new one', async () => {
-  await moveRequest(await seedBookedRequest({status: 'confirmed'}), newSlot);
+  await rescheduleRequest(await seedBookedRequest({status: 'confirmed'}), newSlot);
 
   expect(await getSlot(oldSlot.id)).toMatchObject({booked: 0});
   expect(await getSlot(newSlot.id)).toMatchObject({booked: 1});
@@ -47,7 +47,7 @@ it('releases the old slot and reserves the new one', async () => {
 it('clears technicianName', async () => {
   const request = await seedBookedRequest({status: 'assigned', technicianName: 'Mei Tan'});
 
-  await moveRequest(request, newSlot);
+  await rescheduleRequest(request, newSlot);
 
   expect(await getRequest(request.id)).not.toHaveProperty('technicianName');
 });
@@ -55,8 +55,8 @@ it('clears technicianName', async () => {
 it('appends one StatusEvent when called twice', async () => {
   const request = await seedBookedRequest({status: 'confirmed'});
 
-  await moveRequest(request, newSlot);
-  await moveRequest(request, newSlot);
+  await rescheduleRequest(request, newSlot);
+  await rescheduleRequest(request, newSlot);
 
   expect(await getStatusEvents(request.id)).toMatchObject([
     {status: 'requested'},
@@ -68,7 +68,7 @@ it('appends one StatusEvent when called twice', async () => {
 it('changes nothing for the current slot', async () => {
   const request = await seedBookedRequest({status: 'assigned'});
 
-  await moveRequest(request, oldSlot);
+  await rescheduleRequest(request, oldSlot);
 
   expect(await getRequest(request.id)).toEqual(request);
 });
@@ -79,7 +79,7 @@ it.each([
 ])('keeps the old booking after %s', async (errorCode, slotFields) => {
   const request = await seedBookedRequest({status: 'assigned'});
 
-  await expectErrorCode(moveRequest(request, await seedSlot(slotFields)), errorCode);
+  await expectErrorCode(rescheduleRequest(request, await seedSlot(slotFields)), errorCode);
 
   expect(await getRequest(request.id)).toEqual(request);
   expect(await getSlot(oldSlot.id)).toMatchObject({booked: 1});
@@ -91,5 +91,5 @@ it.each([
   [{status: 'cancelled'}, 'request_not_modifiable'],
   [{userId: 'other-user'}, 'not_found'],
 ])('rejects a request of %j with %s', async (fields, errorCode) => {
-  await expectErrorCode(moveRequest(await seedBookedRequest(fields), newSlot), errorCode);
+  await expectErrorCode(rescheduleRequest(await seedBookedRequest(fields), newSlot), errorCode);
 });
