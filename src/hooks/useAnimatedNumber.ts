@@ -1,14 +1,8 @@
 import {useEffect, useState} from 'react';
-import {AccessibilityInfo, Animated, Easing} from 'react-native';
-import {create} from 'zustand';
+import {Animated, Easing} from 'react-native';
+import {useIsReduceMotionEnabled} from './useIsReduceMotionEnabled';
 
 const DURATION_MS = 260;
-
-export const useIsReduceMotionEnabled = create<boolean>(setIsEnabled => {
-  AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
-  AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
-  return false;
-});
 
 /** Returns a value that eases from `initialValue` to each `targetValue`, or jumps under Reduce Motion. */
 export function useAnimatedNumber(targetValue: number, initialValue = targetValue): Animated.Value {

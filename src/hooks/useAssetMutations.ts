@@ -1,6 +1,6 @@
 import type {AssetInput} from '@permea/domain';
 import {useDependencies} from '../platform/dependencies';
-import {generateId} from '../services/firebase';
+import {generateDocumentId} from '../services/firebase';
 import {enqueueMutation} from '../store/assetQueueStore';
 import type {LocalAsset} from '../store/localAssets';
 
@@ -17,16 +17,28 @@ export function useAssetMutations(): AssetMutations {
 
   return {
     createAsset(fields) {
-      const assetId = generateId(firebase);
-      enqueueMutation({id: generateId(firebase), kind: 'create', assetId, fields, changedKeys: []});
+      const assetId = generateDocumentId(firebase);
+      enqueueMutation({
+        id: generateDocumentId(firebase),
+        kind: 'create',
+        assetId,
+        fields,
+        changedKeys: [],
+      });
       return assetId;
     },
     updateAsset(assetId, fields, changedKeys) {
-      enqueueMutation({id: generateId(firebase), kind: 'update', assetId, fields, changedKeys});
+      enqueueMutation({
+        id: generateDocumentId(firebase),
+        kind: 'update',
+        assetId,
+        fields,
+        changedKeys,
+      });
     },
     deleteAsset({id: assetId, type, nickname}) {
       enqueueMutation({
-        id: generateId(firebase),
+        id: generateDocumentId(firebase),
         kind: 'delete',
         assetId,
         fields: {type, nickname},

@@ -2,15 +2,7 @@ import {useEffect, useLayoutEffect, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import type * as z from 'zod';
 import {persistDraft, readDraft, removeDraft} from '../store/draftStore';
-
-/** Returns the top-level entries of `values` that differ from `defaultValues`. */
-export function getChangedValues(values: FieldValues, defaultValues: FieldValues): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[key]),
-    ),
-  );
-}
+import {getChangedValues} from '../utils/getChangedValues';
 
 /**
  * Restores `form` from the draft at `draftKey` and persists each edit. Only

@@ -13,8 +13,7 @@ export type AppErrorCode =
   | 'weak_password'
   | 'email_in_use'
   | 'account_disabled'
-  | 'download_failed'
-  | 'link_failed';
+  | 'download_failed';
 
 export class AppError extends Error {
   readonly code: AppErrorCode;

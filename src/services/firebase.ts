@@ -20,6 +20,6 @@ export function createFirebaseClients(
 }
 
 /** Generates a random document id on the device; Hermes has no `crypto`. */
-export function generateId({firestore}: FirebaseClients): string {
+export function generateDocumentId({firestore}: FirebaseClients): string {
   return doc(collection(firestore, 'ids')).id;
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type {FileClient} from '../platform/FileClient';
 import {callFunction} from './callables';
 import {AppError} from './errors';
-import {generateId, type FirebaseClients} from './firebase';
+import {generateDocumentId, type FirebaseClients} from './firebase';
 import {userStorage} from './storage';
 import {REQUEST_TIMEOUT_MS} from './timeout';
 
@@ -66,7 +66,7 @@ export async function downloadInvoice(
   {bill, reference, signal}: DownloadOptions,
 ): Promise<string> {
   // The share sheet shows the file name, so the directory makes the path unique.
-  const path = `invoices/${generateId(firebase)}/${getInvoiceFileName(bill, reference)}`;
+  const path = `invoices/${generateDocumentId(firebase)}/${getInvoiceFileName(bill, reference)}`;
   const url = httpsUrlSchema.safeParse(bill.invoiceUrl).data;
   try {
     if (url) {

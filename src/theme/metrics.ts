@@ -1,4 +1,4 @@
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 
 export const radius = {input: 14, button: 16, card: 20, hero: 24, sheet: 28, pill: 999} as const;
 

@@ -12,7 +12,7 @@ export function getFirstName(fullName: string): string {
 }
 
 /** Returns the first code point of the first and last words of `fullName`. */
-export function getInitials(fullName: string): string {
+export function formatInitials(fullName: string): string {
   const [firstName = '', ...otherNames] = splitWords(fullName);
   return [firstName, otherNames.at(-1) ?? '']
     .map(name => Array.from(name)[0])

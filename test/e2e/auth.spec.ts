@@ -1,5 +1,5 @@
 import {waitForSignInCode} from '../helpers/mailbox';
-import {createTestUser, generateId} from '../helpers/seed';
+import {createTestUser, generateDocumentId} from '../helpers/seed';
 import {expect, test} from './fixtures';
 
 test('the one-time code in the e-mail signs the user in', async ({app}) => {
@@ -17,7 +17,7 @@ test('the one-time code in the e-mail signs the user in', async ({app}) => {
 test('sign-up leads through profile setup to Home', async ({app}) => {
   await app.open();
   await app.getButton('Create an account').click();
-  await app.getField('E-mail').fill(`${generateId()}@example.com`);
+  await app.getField('E-mail').fill(`${generateDocumentId()}@example.com`);
   await app.getField('Password').fill('test-password');
   await app.getButton('Create account').click();
 

@@ -1,6 +1,6 @@
 import {assignTechnician} from '../../dev/backOffice/requests';
 import {adminFirestore} from '../helpers/admin';
-import {createTestUser, getUser, getUserNotifications, seedRequest} from '../helpers/seed';
+import {createTestUser, getUser, getSentNotifications, seedRequest} from '../helpers/seed';
 import {expect, test} from './fixtures';
 
 test('acceptance 6: an assignment sends a push and updates the open request', async ({
@@ -10,7 +10,7 @@ test('acceptance 6: an assignment sends a push and updates the open request', as
   const user = await createTestUser();
   const {id: requestId, reference} = await seedRequest({userId: user.id, status: 'confirmed'});
   // The confirmation's own notification must not arrive during the test.
-  await expect.poll(() => getUserNotifications(user.id)).toHaveLength(1);
+  await expect.poll(() => getSentNotifications(user.id)).toHaveLength(1);
   await app.open(user, {name: 'RequestDetail', params: {requestId}});
   await expect(page.getByRole('listitem')).toHaveCount(2);
   await expect.poll(async () => (await getUser(user.id)).pushTokens).toHaveLength(1);

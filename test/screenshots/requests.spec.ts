@@ -7,7 +7,7 @@ import {
 } from '../../dev/backOffice/requests';
 import {adminFirestore} from '../helpers/admin';
 import {
-  generateId,
+  generateDocumentId,
   seedAsset,
   seedBill,
   seedCopies,
@@ -209,7 +209,7 @@ test('Request detail of a deleted asset', async ({app, user, sample, t, captureS
   const request = await seedRequest({
     userId: user.id,
     status: 'cancelled',
-    assetId: generateId(),
+    assetId: generateDocumentId(),
     assetNickname: sample.nickname,
     assetType: 'ro_system',
   });
@@ -219,7 +219,7 @@ test('Request detail of a deleted asset', async ({app, user, sample, t, captureS
 });
 
 test('Request detail, not found', async ({app, user, t, captureScreen}) => {
-  await app.open(user, getDetailRoute(generateId()));
+  await app.open(user, getDetailRoute(generateDocumentId()));
   await expect(app.getHeading(t('common.notFound.title'))).toBeVisible();
   await captureScreen('request-not-found');
 });

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {sizes} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
-import {getInitials} from '../../utils/text';
+import {formatInitials} from '../../utils/text';
 import {AppText} from './AppText';
 
 type Props = {fullName: string; size?: number; isOnGradient?: boolean};
@@ -20,7 +20,7 @@ export function Avatar({fullName, size = sizes.touchTarget, isOnGradient = false
         color={isOnGradient ? 'gradientText' : 'onPrimary'}
         allowFontScaling={false}
       >
-        {getInitials(fullName)}
+        {formatInitials(fullName)}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import ContentLoader, {Rect} from 'react-content-loader/native';
-import {useIsReduceMotionEnabled} from '../../hooks/useAnimatedNumber';
+import {useIsReduceMotionEnabled} from '../../hooks/useIsReduceMotionEnabled';
 import {radius} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {Card} from '../display/Card';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {IconButton} from '../controls/IconButton';
@@ -11,10 +11,9 @@ type Props = {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function SearchField({label, value, onChangeText, style}: Props) {
+export function SearchField({label, value, onChangeText}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -23,7 +22,6 @@ export function SearchField({label, value, onChangeText, style}: Props) {
       style={[
         styles.field,
         {backgroundColor: colors.surface, borderColor: isFocused ? colors.primary : colors.border},
-        style,
       ]}
     >
       <Icon name="magnify" color="textMuted" />

@@ -17,7 +17,7 @@ import {
   assetDraftSchema,
   assetFormSchema,
   getChangedKeys,
-  toFormValues,
+  toAssetFormValues,
   type AssetFormValues,
 } from './assetFormValues';
 import {AssetTypeField} from './AssetTypeField';
@@ -38,7 +38,7 @@ export function AssetForm({asset, onSave, children}: Props) {
   const {t} = useTranslation();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   // Fixed at mount, so that an edit from another device does not count as a change made here.
-  const [defaultValues] = useState(() => toFormValues(asset ?? {}));
+  const [defaultValues] = useState(() => toAssetFormValues(asset ?? {}));
   const form = useForm<AssetFormValues, unknown, AssetInput>({
     defaultValues,
     resolver: zodResolver(assetFormSchema),

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
-import {EmptyView} from '../../components/feedback/EmptyView';
 import {NoAssetsView} from '../../components/feedback/NoAssetsView';
+import {NoMatchingAssetsView} from '../../components/feedback/NoMatchingAssetsView';
 import {QueryView} from '../../components/feedback/QueryView';
 import {CardsSkeleton} from '../../components/feedback/Skeleton';
 import {SearchField} from '../../components/forms/SearchField';
@@ -45,13 +45,6 @@ export function AssetListScreen() {
       />
     </SplitRow>
   );
-  const noResultsView = (
-    <EmptyView
-      artwork="search"
-      title={t('assets.search.noResultsTitle')}
-      message={t('assets.search.noResultsMessage')}
-    />
-  );
 
   return (
     <Screen
@@ -70,7 +63,7 @@ export function AssetListScreen() {
             ItemSeparatorComponent={CardSeparator}
             ListHeaderComponent={RejectedMutationBanners}
             ListEmptyComponent={
-              isEmpty ? <NoAssetsView onAddAsset={openAssetForm} /> : noResultsView
+              isEmpty ? <NoAssetsView onAddAsset={openAssetForm} /> : <NoMatchingAssetsView />
             }
           />
         )}

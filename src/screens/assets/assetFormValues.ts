@@ -1,6 +1,6 @@
 import {addressSchema, assetInputSchema, assetTypeSchema, type AssetInput} from '@permea/domain';
 import * as z from 'zod';
-import {getChangedValues} from '../../hooks/useFormDraft';
+import {getChangedValues} from '../../utils/getChangedValues';
 
 const assetFormValuesSchema = z.object({
   type: assetTypeSchema.nullable(),
@@ -19,7 +19,7 @@ export type AssetFormValues = z.infer<typeof assetFormValuesSchema>;
 
 export const assetDraftSchema = assetFormValuesSchema.partial();
 
-export function toFormValues(asset: Partial<AssetInput>): AssetFormValues {
+export function toAssetFormValues(asset: Partial<AssetInput>): AssetFormValues {
   return {
     type: asset.type ?? null,
     nickname: asset.nickname ?? '',

@@ -13,8 +13,8 @@ import {IconTile} from '../../components/display/IconTile';
 import {useToday} from '../../hooks/useClock';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {spacing} from '../../theme/metrics';
+import {maskGiftCardCode} from '../../utils/giftCardCode';
 import {joinDetails} from '../../utils/text';
-import {maskGiftCardCode} from '../giftCards/giftCardCode';
 
 type Props = {giftCard: GiftCard; bill: Bill; isSelected: boolean; onSelect: () => void};
 

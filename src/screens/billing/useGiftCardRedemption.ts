@@ -5,7 +5,7 @@ import {useToday} from '../../hooks/useClock';
 import {useDependencies} from '../../platform/dependencies';
 import {callFunction} from '../../services/callables';
 import {getErrorCode, isRetryableErrorCode} from '../../services/errors';
-import {generateId} from '../../services/firebase';
+import {generateDocumentId} from '../../services/firebase';
 
 /** An `applyGiftCard` call that may have committed, with the data that was on screen when it began. */
 type Attempt = {redemptionId: string; giftCardId: string; bill: Bill; giftCards: GiftCard[]};
@@ -66,7 +66,9 @@ export function useGiftCardRedemption(
       }
     },
     applyCard(giftCardId) {
-      applyAction.run(attempt ?? {...liveData, giftCardId, redemptionId: generateId(firebase)});
+      applyAction.run(
+        attempt ?? {...liveData, giftCardId, redemptionId: generateDocumentId(firebase)},
+      );
     },
   };
 }

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TextButton} from '../../components/controls/TextButton';
-import {EmptyView} from '../../components/feedback/EmptyView';
 import {NoAssetsView} from '../../components/feedback/NoAssetsView';
+import {NoMatchingAssetsView} from '../../components/feedback/NoMatchingAssetsView';
 import {SearchField} from '../../components/forms/SearchField';
 import {CardSeparator, ScreenList} from '../../components/layout/ScreenList';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
@@ -62,13 +62,7 @@ export function AssetPicker({assets, selectedAssetId}: Props) {
       renderItem={({item}) => <AssetOption asset={item} isSelected={item.id === selectedAssetId} />}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyView
-          artwork="search"
-          title={t('assets.search.noResultsTitle')}
-          message={t('assets.search.noResultsMessage')}
-        />
-      }
+      ListEmptyComponent={<NoMatchingAssetsView />}
     />
   );
 }

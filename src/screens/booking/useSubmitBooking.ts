@@ -4,7 +4,7 @@ import {useAction, type Action} from '../../hooks/useAction';
 import {useBookingNavigation} from '../../hooks/useBookingNavigation';
 import {useDependencies} from '../../platform/dependencies';
 import {callFunction} from '../../services/callables';
-import {generateId} from '../../services/firebase';
+import {generateDocumentId} from '../../services/firebase';
 import {
   isSubmittedRequestId,
   readBookingDraft,
@@ -39,7 +39,7 @@ export function useSubmitBooking(): Action<[BookingFields]> {
   const completeBooking = useCompleteBooking();
 
   async function submitBooking(fields: BookingFields): Promise<void> {
-    const requestId = readBookingDraft().requestId ?? generateId(firebase);
+    const requestId = readBookingDraft().requestId ?? generateDocumentId(firebase);
     recordSubmission(requestId);
     try {
       await callFunction(firebase, 'createBooking', {...fields, requestId});

@@ -7,7 +7,7 @@ import {Icon} from '../../components/display/Icon';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {spacing} from '../../theme/metrics';
-import {maskGiftCardCode} from './giftCardCode';
+import {maskGiftCardCode} from '../../utils/giftCardCode';
 
 type Props = {giftCard: GiftCard};
 

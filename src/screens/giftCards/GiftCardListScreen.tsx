@@ -5,6 +5,7 @@ import {SectionHeader} from '../../components/display/SectionHeader';
 import {EmptyView} from '../../components/feedback/EmptyView';
 import {QueryView} from '../../components/feedback/QueryView';
 import {BlockSkeleton} from '../../components/feedback/Skeleton';
+import {GiftCardCodeForm} from '../../components/forms/GiftCardCodeForm';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
@@ -12,7 +13,6 @@ import {useToday} from '../../hooks/useClock';
 import {useGiftCards} from '../../hooks/useGiftCards';
 import {showToast} from '../../utils/showToast';
 import {ActiveGiftCard} from './ActiveGiftCard';
-import {GiftCardCodeForm} from './GiftCardCodeForm';
 import {InactiveGiftCardRow} from './InactiveGiftCardRow';
 
 export function GiftCardListScreen() {

@@ -5,8 +5,8 @@ import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
+import {maskGiftCardCode} from '../../utils/giftCardCode';
 import {joinDetails} from '../../utils/text';
-import {maskGiftCardCode} from './giftCardCode';
 
 type Props = {giftCard: GiftCard; status: Exclude<GiftCardStatus, 'active'>};
 

@@ -1,4 +1,4 @@
-import {calculateBillTotals, formatMoney, type Bill} from '@permea/domain';
+import {calculateBillTotals, type Bill} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
 import {IconTile} from '../../components/display/IconTile';
@@ -7,10 +7,10 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAsset} from '../../hooks/useAssets';
 import {useBillSubject} from '../../hooks/useBills';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import type {DueAsset} from '../../hooks/useServiceSchedule';
 import {useStartBooking} from '../../hooks/useStartBooking';
 import type {BookingDraft} from '../../store/bookingDraft';
-import {useLanguage} from '../../store/settingsStore';
 import {joinDetails} from '../../utils/text';
 
 export function BookingDraftRow({draft}: {draft: BookingDraft}) {
@@ -34,7 +34,8 @@ export function UnpaidBillRow({bill}: {bill: Bill}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {nickname, reference} = useBillSubject(bill);
-  const amount = formatMoney(calculateBillTotals(bill).total, bill.currency, useLanguage());
+  const formatAmount = useMoneyFormatter(bill.currency);
+  const amount = formatAmount(calculateBillTotals(bill).total);
   return (
     <ListRow
       leading={<IconTile icon="receipt-text-outline" variant="warning" />}

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Touchable} from '../../components/controls/Touchable';
 import {AppText} from '../../components/display/AppText';
 import {IconTile} from '../../components/display/IconTile';
+import {getNotificationStyle} from '../../components/display/notificationStyles';
 import {SplitRow} from '../../components/layout/SplitRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -12,7 +13,6 @@ import {markNotificationRead} from '../../services/notifications';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {joinDetails} from '../../utils/text';
-import {getNotificationStyle} from './notificationStyles';
 
 type Props = {notification: Notification};
 

@@ -24,7 +24,7 @@ export function DeletionPendingScreen() {
   const isRequestingDeletion = useIsRequestingDeletion();
   return (
     <Screen header={<BrandHeader />}>
-      {isRequestingDeletion ? <SignOutProgress /> : <PendingRequest />}
+      {isRequestingDeletion ? <SignOutProgress /> : <DeletionNotice />}
     </Screen>
   );
 }
@@ -40,7 +40,7 @@ function SignOutProgress() {
   );
 }
 
-function PendingRequest() {
+function DeletionNotice() {
   const {t} = useTranslation();
   const {firebase} = useDependencies();
   const {formatDate} = useDateFormatter();

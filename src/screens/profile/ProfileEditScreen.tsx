@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {DiscardDraftGuard} from '../../components/overlays/DiscardDraftGuard';
-import {getChangedValues} from '../../hooks/useFormDraft';
 import {useProfile} from '../../hooks/useProfile';
 import type {ScreenProps} from '../../navigation/routes';
 import {useDependencies} from '../../platform/dependencies';
 import {updateProfile} from '../../services/profile';
 import {removeDraft} from '../../store/draftStore';
+import {getChangedValues} from '../../utils/getChangedValues';
 import {showToast} from '../../utils/showToast';
 import {ProfileForm} from './ProfileForm';
 

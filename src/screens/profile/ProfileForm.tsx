@@ -19,7 +19,7 @@ import {LocationPinField} from './LocationPinField';
 import {
   profileDraftSchema,
   profileFormSchema,
-  toFormValues,
+  toProfileFormValues,
   type ProfileFormValues,
 } from './profileFormValues';
 
@@ -37,7 +37,7 @@ export function ProfileForm({initialProfile, draftKey, submitLabel, onSave, chil
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const form = useForm<ProfileFormValues, unknown, ProfileInput>({
-    defaultValues: toFormValues(initialProfile),
+    defaultValues: toProfileFormValues(initialProfile),
     resolver: zodResolver(profileFormSchema),
   });
   const {isDraftRestored} = useFormDraft(form, draftKey, profileDraftSchema);

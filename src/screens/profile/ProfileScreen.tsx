@@ -8,7 +8,7 @@ import {useLegalLinks} from '../../hooks/useLegalLinks';
 import {useProfileQuery} from '../../hooks/useProfile';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
-import {ContactCard} from './ContactCard';
+import {ProfileCard} from './ProfileCard';
 import {DeleteAccountRow} from './DeleteAccountRow';
 import {EmailVerificationBanner} from './EmailVerificationBanner';
 import {PreferencesCard} from './PreferencesCard';
@@ -30,17 +30,17 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
   return (
     <Screen header={<ScreenHeader title={t('profile.title')} />} savedAt={savedAt}>
       <ScreenScrollView>
-        <ContactCard onEdit={() => navigation.navigate('ProfileEdit')} />
+        <ProfileCard onEdit={() => navigation.navigate('ProfileEdit')} />
         {!isEmailVerified && <EmailVerificationBanner />}
         <ListCard>
           <SettingRow
             icon="receipt-text-outline"
-            title={t('profile.bills')}
+            title={t('billing.list.title')}
             onPress={() => navigation.navigate('BillList')}
           />
           <SettingRow
             icon="gift-outline"
-            title={t('profile.giftCards')}
+            title={t('giftCards.title')}
             value={giftCardBalance}
             onPress={() => navigation.navigate('GiftCardList')}
           />

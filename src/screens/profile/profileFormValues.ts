@@ -19,7 +19,7 @@ export const profileFormSchema: z.ZodType<ProfileInput, ProfileFormValues> = pro
     address: {...address, ...pin},
   }));
 
-export function toFormValues({fullName, phone, address}: ProfileInput): ProfileFormValues {
+export function toProfileFormValues({fullName, phone, address}: ProfileInput): ProfileFormValues {
   const {line, city, postcode, lat, lng} = address;
   return {
     fullName,

@@ -30,9 +30,9 @@ export function AssetFilterOptions({assets, ...selectionProps}: Props) {
   }
   return (
     <View role="radiogroup" aria-label={t('common.tabs.Assets')}>
-      <AssetOption {...selectionProps} />
+      <AssetFilterOption {...selectionProps} />
       {assets.map(asset => (
-        <AssetOption key={asset.id} asset={asset} {...selectionProps} />
+        <AssetFilterOption key={asset.id} asset={asset} {...selectionProps} />
       ))}
     </View>
   );
@@ -56,11 +56,11 @@ function SearchableOptions({assets, ...selectionProps}: Props) {
         <FlashList
           data={matchingAssets}
           keyExtractor={asset => asset.id}
-          renderItem={({item}) => <AssetOption asset={item} {...selectionProps} />}
+          renderItem={({item}) => <AssetFilterOption asset={item} {...selectionProps} />}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
-          ListHeaderComponent={searchText === '' ? <AssetOption {...selectionProps} /> : null}
+          ListHeaderComponent={searchText === '' ? <AssetFilterOption {...selectionProps} /> : null}
           ListEmptyComponent={
             <ListRow
               leading={<IconTile icon="magnify" variant="neutral" />}
@@ -75,7 +75,11 @@ function SearchableOptions({assets, ...selectionProps}: Props) {
 }
 
 /** Without `asset`, the option for all assets. */
-function AssetOption({asset, selectedAssetId, onSelect}: SelectionProps & {asset?: LocalAsset}) {
+function AssetFilterOption({
+  asset,
+  selectedAssetId,
+  onSelect,
+}: SelectionProps & {asset?: LocalAsset}) {
   const {t} = useTranslation();
   const isSelected = asset?.id === selectedAssetId;
   return (

@@ -17,7 +17,7 @@ export function CallProviderButton() {
     <Button
       variant="secondary"
       icon="phone-outline"
-      label={t('requests.actions.call', {phone})}
+      label={t('common.call', {phone})}
       onPress={() => openUrl(`tel:${normalizePhone(phone)}`)}
     />
   );

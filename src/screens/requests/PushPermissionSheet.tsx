@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
+import {NOTIFICATION_KIND_STYLES} from '../../components/display/notificationStyles';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet';
 import {usePushPermission} from '../../hooks/usePushPermission';
-import {NOTIFICATION_KIND_STYLES} from '../notifications/notificationStyles';
 
 const NOTIFICATION_KINDS = ['status', 'reminder'] as const;
 

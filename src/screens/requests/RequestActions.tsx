@@ -12,7 +12,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAssetOpenRequest, useRequestAsset} from '../../hooks/useRequests';
 import {useStartBooking} from '../../hooks/useStartBooking';
 import {CancelRequestSheet} from './CancelRequestSheet';
-import {selectCurrentBill} from './selectCurrentBill';
+import {findCurrentBill} from './findCurrentBill';
 
 type Props = {request: ServiceRequest};
 
@@ -37,7 +37,7 @@ function RequestFooter({request, onCancel}: FooterProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const asset = useRequestAsset(request);
-  const bill = selectCurrentBill(useRequestBills(request.id).data ?? []);
+  const bill = findCurrentBill(useRequestBills(request.id).data ?? []);
   const isModifiable = isModifiableStatus(request.status);
 
   const viewBillButton = bill && (

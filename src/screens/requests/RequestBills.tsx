@@ -58,7 +58,7 @@ function BillRow({bill}: {bill: Bill}) {
       leading={<IconTile icon="receipt-text-outline" />}
       title={t('requests.bills.title', {amount})}
       titleColor={bill.status === 'void' ? 'textMuted' : 'text'}
-      subtitle={t('requests.bills.issuedOn', {date: formatDate(bill.issuedAt, 'shortDate')})}
+      subtitle={t('billing.issuedOn', {date: formatDate(bill.issuedAt, 'shortDate')})}
       trailing={<BillStatusChip status={bill.status} />}
       onPress={() => navigation.navigate('BillDetail', {billId: bill.id})}
     />

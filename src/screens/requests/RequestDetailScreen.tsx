@@ -12,7 +12,7 @@ import {MissedVisitCard} from './MissedVisitCard';
 import {PushPermissionSheet} from './PushPermissionSheet';
 import {RequestActions} from './RequestActions';
 import {RequestBills} from './RequestBills';
-import {RequestHero} from './RequestHero';
+import {RequestStatusCard} from './RequestStatusCard';
 import {RequestSummary} from './RequestSummary';
 import {RequestTimeline} from './RequestTimeline';
 
@@ -44,7 +44,7 @@ export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
           <>
             <ScreenScrollView>
               {isJustBooked && request.status === 'requested' && <BookingConfirmation />}
-              <RequestHero request={request} />
+              <RequestStatusCard request={request} />
               <MissedVisitCard request={request} />
               <RequestBills request={request} />
               <RequestTimeline request={request} />

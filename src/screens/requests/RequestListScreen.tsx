@@ -54,7 +54,7 @@ function FilteredRequestList() {
         trailing={
           <TextButton
             icon="receipt-text-outline"
-            label={t('requests.list.bills')}
+            label={t('billing.list.title')}
             onPress={() => navigation.navigate('BillList')}
           />
         }

@@ -14,7 +14,7 @@ import {useArticles} from '../../hooks/useArticles';
 import {useProvider} from '../../hooks/useProvider';
 import {hasSearchTerms} from '../../utils/articleSearch';
 import {ArticleBrowser, type ArticleFilter} from './ArticleBrowser';
-import {ContactCard} from './ContactCard';
+import {ProviderContactCard} from './ProviderContactCard';
 import {SearchResults} from './SearchResults';
 
 const skeleton = (
@@ -65,7 +65,7 @@ export function SupportScreen() {
         {provider && (
           <>
             <SectionHeader title={t('support.contact.title')} />
-            <ContactCard provider={provider} />
+            <ProviderContactCard provider={provider} />
           </>
         )}
       </ScreenScrollView>

@@ -7,7 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useProvider} from '../../hooks/useProvider';
-import {ContactCard} from './ContactCard';
+import {ProviderContactCard} from './ProviderContactCard';
 import {SafetySteps} from './SafetySteps';
 
 /** Also opens before sign-in, so it must not use the session. */
@@ -26,7 +26,7 @@ export function UrgentHelpScreen() {
         <SafetySteps />
         <SectionHeader title={t('support.urgent.contactTitle')} />
         <QueryView query={providerQuery} skeleton={<BlockSkeleton height={186} />} isInline>
-          {provider => <ContactCard provider={provider} />}
+          {provider => <ProviderContactCard provider={provider} />}
         </QueryView>
       </ScreenScrollView>
     </Screen>

@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {clearUserStorage} from '../../../src/services/storage';
 import {
   createTestUser,
-  generateId,
+  generateDocumentId,
   seedBill,
   seedRequest,
   updateDocument,
@@ -66,7 +66,7 @@ describe('source', () => {
 describe('sharing', () => {
   it("names the file after the request's reference and the bill id", async () => {
     const request = await seedRequest({userId: user.id, reference: 'SR-19846'});
-    await renderInvoice({id: `${generateId()}a1b2c3`, requestId: request.id});
+    await renderInvoice({id: `${generateDocumentId()}a1b2c3`, requestId: request.id});
 
     expect(await shareInvoice()).toEqual({
       fileName: 'Invoice-SR-19846-A1B2C3.pdf',

@@ -1,4 +1,4 @@
-import {formatGiftCardCode} from '../../../src/screens/giftCards/giftCardCode';
+import {formatGiftCardCode} from '../../../src/utils/giftCardCode';
 
 it.each([
   ['', ''],

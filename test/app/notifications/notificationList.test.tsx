@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   createTestUser,
-  getUserNotifications,
+  getSentNotifications,
   seedCopies,
   seedNotification,
   seedRequest,
@@ -26,7 +26,7 @@ async function seedNotifications(notificationCount: number) {
 }
 
 async function getUnreadTitles() {
-  const notifications = await getUserNotifications(user.id);
+  const notifications = await getSentNotifications(user.id);
   return notifications.filter(({read}) => !read).map(({title}) => title);
 }
 

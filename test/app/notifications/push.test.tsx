@@ -2,9 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   createAuthUser,
   createTestUser,
-  generateId,
+  generateDocumentId,
   getUser,
-  getUserNotifications,
+  getSentNotifications,
   seedNotification,
   seedRequest,
   updateDocument,
@@ -30,7 +30,7 @@ describe('push token', () => {
   let pushToken: string;
 
   beforeEach(() => {
-    pushToken = generateId();
+    pushToken = generateDocumentId();
     device.pushClient.token = pushToken;
   });
 
@@ -92,7 +92,7 @@ describe('push token', () => {
   });
 
   it("is removed on sign-out, and another phone's token is kept", async () => {
-    const otherToken = generateId();
+    const otherToken = generateDocumentId();
     const user = await createTestUser({pushTokens: [otherToken, pushToken]});
     await renderApp(user, {name: 'Profile'});
 
@@ -165,7 +165,7 @@ describe('system notification', () => {
     act(() => device.localNotifier.emitPress(data));
 
     await waitFor(async () =>
-      expect(await getUserNotifications(user.id)).toMatchObject([{read: true}]),
+      expect(await getSentNotifications(user.id)).toMatchObject([{read: true}]),
     );
   });
 });

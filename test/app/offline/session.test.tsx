@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {createTestUser, getAsset, getUserAssets, generateId, seedRequest} from '../../helpers/seed';
+import {
+  createTestUser,
+  getAsset,
+  getUserAssets,
+  generateDocumentId,
+  seedRequest,
+} from '../../helpers/seed';
 import {
   device,
   expireSession,
@@ -154,7 +160,7 @@ it('completes a sign-out that was interrupted before Auth removed the credential
 });
 
 it('sends a queue that was stored in format version 1', async () => {
-  const assetId = generateId();
+  const assetId = generateDocumentId();
   const mutation = {
     id: 'mutation',
     kind: 'create',

@@ -5,7 +5,7 @@ import {assignTechnician, confirmRequest} from '../../../dev/backOffice/requests
 import {adminFirestore} from '../../helpers/admin';
 import {
   createTestUser,
-  generateId,
+  generateDocumentId,
   seedBill,
   seedRequest,
   seedStatusEvent,
@@ -93,7 +93,7 @@ describe('content', () => {
   });
 
   it("shows Not found for another user's request", async () => {
-    const otherRequest = await seedRequest({userId: generateId()});
+    const otherRequest = await seedRequest({userId: generateDocumentId()});
 
     await renderApp(await createTestUser(), {
       name: 'RequestDetail',

@@ -2,7 +2,7 @@ import {DAY_MS, MINUTE_MS} from '@permea/domain';
 import {requestCode} from '../../../functions/src/auth/requestCode';
 import {calculateHmac} from '../../../functions/src/hmac';
 import {adminFirestore} from '../../helpers/admin';
-import {createAuthUser, generateId} from '../../helpers/seed';
+import {createAuthUser, generateDocumentId} from '../../helpers/seed';
 import {createTestContext, setClock} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 import {createUnreachableMailer, startMailServer} from '../support/servers';
@@ -18,7 +18,7 @@ afterAll(() => mailServer.stop());
 
 beforeEach(() => {
   context = setClock(createTestContext(), NOW_MS);
-  email = `${generateId().toLowerCase()}@example.com`;
+  email = `${generateDocumentId().toLowerCase()}@example.com`;
 });
 
 it('sends a 6-digit code by SMTP', async () => {

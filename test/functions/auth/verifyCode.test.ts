@@ -2,7 +2,7 @@ import {MINUTE_MS} from '@permea/domain';
 import {storeSignInCode} from '../../../functions/src/auth/signInCodes';
 import {verifyCode} from '../../../functions/src/auth/verifyCode';
 import {adminAuth} from '../../helpers/admin';
-import {createAuthUser, createTestUser, generateId, getUser} from '../../helpers/seed';
+import {createAuthUser, createTestUser, generateDocumentId, getUser} from '../../helpers/seed';
 import {createTestContext, setClock} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
@@ -13,7 +13,7 @@ let context, email;
 
 beforeEach(async () => {
   context = setClock(createTestContext(), NOW_MS);
-  email = `${generateId().toLowerCase()}@example.com`;
+  email = `${generateDocumentId().toLowerCase()}@example.com`;
   await storeSignInCode(context, email, code);
 });
 

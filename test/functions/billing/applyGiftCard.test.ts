@@ -1,7 +1,7 @@
 import {applyGiftCard} from '../../../functions/src/billing/applyGiftCard';
 import {refundVoidBill} from '../../../functions/src/billing/refundVoidBill';
 import {
-  generateId,
+  generateDocumentId,
   getBill,
   getGiftCard,
   seedBill,
@@ -20,7 +20,7 @@ beforeAll(() => seedProvider({timeZone: 'America/Chicago'}));
 /** By default, a card of 20.00 and a bill of 68.20. */
 async function createRedemptionInput({bill, giftCard} = {}) {
   return {
-    redemptionId: generateId(),
+    redemptionId: generateDocumentId(),
     billId: (await seedBill({userId, ...bill})).id,
     giftCardId: (await seedGiftCard({userId, ...giftCard})).id,
   };
@@ -43,7 +43,7 @@ it('applies the whole balance when it is less than the amount due', async () => 
 it('debits only the remaining amount from a second card', async () => {
   const firstInput = await createRedemptionInput({giftCard: {balance: 50}});
   const {id: giftCardId} = await seedGiftCard({userId, balance: 50});
-  const secondInput = {...firstInput, redemptionId: generateId(), giftCardId};
+  const secondInput = {...firstInput, redemptionId: generateDocumentId(), giftCardId};
   await applyGiftCard(context, firstInput);
 
   await applyGiftCard(context, secondInput);

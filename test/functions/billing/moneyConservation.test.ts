@@ -3,7 +3,7 @@ import {applyGiftCard} from '../../../functions/src/billing/applyGiftCard';
 import {refundVoidBill} from '../../../functions/src/billing/refundVoidBill';
 import {adminFirestore} from '../../helpers/admin';
 import {
-  generateId,
+  generateDocumentId,
   getGiftCard,
   seedBill,
   seedGiftCard,
@@ -66,7 +66,7 @@ async function checkConservation(balances, serviceCharges, steps) {
 
   for (const {operation, billIndex, giftCardIndex} of steps) {
     const input = {
-      redemptionId: generateId(),
+      redemptionId: generateDocumentId(),
       billId: bills[billIndex].id,
       giftCardId: giftCards[giftCardIndex].id,
     };
@@ -88,14 +88,14 @@ it("conserves each card's value over any sequence of apply, retry and void", asy
 });
 
 it("conserves a card's value over 20 concurrent applications to two bills", async () => {
-  const userId = generateId();
+  const userId = generateDocumentId();
   const contexts = [createTestContext({userId}), createTestContext({userId})];
   const bills = [await seedBill({userId}), await seedBill({userId})];
   const giftCard = await seedGiftCard({userId, balance: 100});
 
   const calls = Array.from({length: 20}, (_, index) =>
     applyGiftCard(contexts[index % 2], {
-      redemptionId: generateId(),
+      redemptionId: generateDocumentId(),
       billId: bills[index % 2].id,
       giftCardId: giftCard.id,
     }),

@@ -5,8 +5,8 @@ import {rescheduleBooking} from '../../../functions/src/booking/rescheduleBookin
 import {sendDueReminders} from '../../../functions/src/notifications/sendDueReminders';
 import {adminFirestore} from '../../helpers/admin';
 import {
-  generateId,
-  getUserNotifications,
+  generateDocumentId,
+  getSentNotifications,
   seedProvider,
   seedRequest,
   seedSlot,
@@ -45,7 +45,7 @@ function runSchedule(time) {
 }
 
 async function getReminderTexts() {
-  const notifications = await getUserNotifications(context.userId);
+  const notifications = await getSentNotifications(context.userId);
   return notifications.map(({title, body}) => `${title}: ${body}`);
 }
 
@@ -109,7 +109,7 @@ it('sends one reminder over three runs, two of them concurrent', async () => {
   await Promise.all([120, 115].map(minutes => runSchedule(WEDNESDAY_MS - minutes * MINUTE_MS)));
   await runSchedule(WEDNESDAY_MS - 110 * MINUTE_MS);
 
-  expect(await getUserNotifications(context.userId)).toMatchObject([
+  expect(await getSentNotifications(context.userId)).toMatchObject([
     {kind: 'reminder', requestId: request.id},
   ]);
   expect(context.pushSender.messages).toHaveLength(1);
@@ -157,7 +157,7 @@ it.each([
 
 it('pages through more than 100 requests with the same slotStart', async () => {
   const request = await seedVisit();
-  const copies = Array.from({length: 119}, () => ({...request, id: generateId()}));
+  const copies = Array.from({length: 119}, () => ({...request, id: generateDocumentId()}));
   await writeDocuments(adminFirestore, 'requests', copies);
 
   await runSchedule(WEDNESDAY_MS - DAY_MS);
@@ -172,7 +172,7 @@ it('logs a malformed request and continues', async () => {
   await runSchedule(WEDNESDAY_MS - DAY_MS);
 
   expect(context.logger.error).toHaveBeenCalledWith(expect.stringContaining('requests/malformed'));
-  expect(await getUserNotifications(context.userId)).toMatchObject([{requestId: request.id}]);
+  expect(await getSentNotifications(context.userId)).toMatchObject([{requestId: request.id}]);
 });
 
 it('sends the reminder of a request whose assetId is not a valid document id', async () => {

@@ -2,7 +2,7 @@ import {registerPushToken} from '../../../functions/src/account/pushTokens';
 import {handleStatusEvent} from '../../../functions/src/booking/handleStatusEvent';
 import {
   getUser,
-  getUserNotifications,
+  getSentNotifications,
   seedProvider,
   seedRequest,
   seedStatusEvent,
@@ -36,7 +36,7 @@ async function emitStatusEvent(context, eventFields = {}, requestFields = {}) {
 
 async function countDeliveries(context) {
   return {
-    records: (await getUserNotifications(context.userId)).length,
+    records: (await getSentNotifications(context.userId)).length,
     pushes: context.pushSender.messages.length,
     emails: context.mailer.send.mock.calls.length,
   };
@@ -75,7 +75,7 @@ describe('the record', () => {
 
     const {requestId} = await emitStatusEvent(context, {status});
 
-    expect(await getUserNotifications(context.userId)).toMatchObject([
+    expect(await getSentNotifications(context.userId)).toMatchObject([
       {kind: 'status', requestStatus: status, requestId, title, body, read: false},
     ]);
   });
@@ -85,7 +85,7 @@ describe('the record', () => {
 
     await emitStatusEvent(context);
 
-    expect(await getUserNotifications(context.userId)).toMatchObject([
+    expect(await getSentNotifications(context.userId)).toMatchObject([
       {title: 'बुकिंग की पुष्टि हो गई', body: 'Kitchen RO, मंगल, 12 जन., सुबह 10:00।'},
     ]);
   });
@@ -95,7 +95,7 @@ describe('the record', () => {
 
     await emitStatusEvent(context, {}, {assetNickname: 'Old nickname'});
 
-    expect(await getUserNotifications(context.userId)).toMatchObject([
+    expect(await getSentNotifications(context.userId)).toMatchObject([
       {body: 'Kitchen RO, Tue, 12 Jan, 10:00 AM.'},
     ]);
   });
@@ -129,7 +129,7 @@ describe('push', () => {
 
     const {requestId} = await emitStatusEvent(context);
 
-    const [{id: notificationId, title, body}] = await getUserNotifications(context.userId);
+    const [{id: notificationId, title, body}] = await getSentNotifications(context.userId);
     expect(context.pushSender.messages).toEqual(
       pushTokens.map(token => ({token, title, body, data: {notificationId, requestId}})),
     );
@@ -205,6 +205,6 @@ describe('e-mail', () => {
     await emitStatusEvent(context);
 
     expect(context.logger.error).toHaveBeenCalledTimes(1);
-    expect(await getUserNotifications(context.userId)).toHaveLength(1);
+    expect(await getSentNotifications(context.userId)).toHaveLength(1);
   });
 });

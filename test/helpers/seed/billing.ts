@@ -1,11 +1,11 @@
 import {calculateBillTotals, type Bill, type GiftCard} from '@permea/domain';
-import {generateId, writeDocument, type OwnedFields} from './documents';
+import {generateDocumentId, writeDocument, type OwnedFields} from './documents';
 
 /** By default, an unpaid bill of 68.20 USD. `tax` and `total` follow from the other fields. */
 export function seedBill(fields: OwnedFields<Bill>): Promise<Bill> {
   const bill: Omit<Bill, 'tax' | 'total'> = {
-    id: generateId(),
-    requestId: generateId(),
+    id: generateDocumentId(),
+    requestId: generateDocumentId(),
     items: [
       {description: 'RO membrane', qty: 1, unitPrice: 40, amount: 40},
       {description: 'Sediment filter', qty: 2, unitPrice: 7.5, amount: 15},
@@ -29,8 +29,8 @@ export function seedBill(fields: OwnedFields<Bill>): Promise<Bill> {
 export function seedGiftCard(fields: Partial<GiftCard> = {}): Promise<GiftCard> {
   const {balance = 20} = fields;
   return writeDocument<GiftCard>('giftCards', {
-    id: generateId(),
-    code: generateId().slice(0, 16).toUpperCase(),
+    id: generateDocumentId(),
+    code: generateDocumentId().slice(0, 16).toUpperCase(),
     initialValue: balance,
     balance,
     currency: 'USD',

@@ -15,7 +15,7 @@ import {
   type StatusEvent,
 } from '@permea/domain';
 import {PROVIDER} from '../../../dev/seed/provider';
-import {generateId, updateDocument, writeDocument, type OwnedFields} from './documents';
+import {generateDocumentId, updateDocument, writeDocument, type OwnedFields} from './documents';
 import {getAsset, getSlot} from './getters';
 import {TEST_ADDRESS} from './users';
 
@@ -26,7 +26,7 @@ export function seedProvider(fields: Partial<Provider> = {}): Promise<Provider> 
 
 export function seedAsset(fields: OwnedFields<Asset>): Promise<Asset> {
   return writeDocument<Asset>('assets', {
-    id: generateId(),
+    id: generateDocumentId(),
     type: 'ro_system',
     nickname: 'Kitchen RO',
     createdAt: Date.now(),
@@ -43,14 +43,21 @@ function getDefaultSlotStart(): number {
 /** By default, an empty 2-hour slot of capacity 3 that starts in 3 days at 18:00. */
 export function seedSlot(fields: Partial<Slot> = {}): Promise<Slot> {
   const {start = getDefaultSlotStart(), end = start + 2 * HOUR_MS} = fields;
-  return writeDocument('slots', {id: generateId(), capacity: 3, booked: 0, ...fields, start, end});
+  return writeDocument('slots', {
+    id: generateDocumentId(),
+    capacity: 3,
+    booked: 0,
+    ...fields,
+    start,
+    end,
+  });
 }
 
 export function seedStatusEvent(
   fields: Partial<StatusEvent> & Pick<StatusEvent, 'requestId' | 'status'>,
 ): Promise<StatusEvent> {
   return writeDocument<StatusEvent>(`requests/${fields.requestId}/statusEvents`, {
-    id: generateId(),
+    id: generateDocumentId(),
     at: Date.now(),
     by: 'service_team',
     ...fields,
@@ -88,13 +95,13 @@ export async function seedRequest(fields: OwnedFields<ServiceRequest>): Promise<
   const createdAt = Date.now() - HOUR_MS;
 
   const request: ServiceRequest = {
-    id: generateId(),
+    id: generateDocumentId(),
     reference: `SR-${randomInt(1_000_000, 10_000_000)}`,
-    assetId: asset?.id ?? generateId(),
+    assetId: asset?.id ?? generateDocumentId(),
     assetNickname: asset?.nickname,
     assetType: asset?.type,
     serviceType: 'maintenance',
-    slotId: generateId(),
+    slotId: generateDocumentId(),
     slotStart: slot?.start ?? slotStart,
     slotEnd: slot?.end ?? slotStart + 2 * HOUR_MS,
     address: TEST_ADDRESS,

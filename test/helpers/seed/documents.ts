@@ -11,7 +11,7 @@ function toFirestoreValue(name: string, value: unknown): unknown {
     : value;
 }
 
-export function generateId(): string {
+export function generateDocumentId(): string {
   return adminFirestore.collection('ids').doc().id;
 }
 

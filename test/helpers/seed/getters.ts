@@ -49,6 +49,6 @@ export function getUserRequests(userId: string) {
 }
 
 /** Oldest first. */
-export function getUserNotifications(userId: string) {
+export function getSentNotifications(userId: string) {
   return readQuery(notificationSchema, createOwnerQuery('notifications', userId).orderBy('sentAt'));
 }

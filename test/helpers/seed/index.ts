@@ -5,4 +5,4 @@ export * from './copies';
 export * from './getters';
 export * from './notifications';
 export * from './users';
-export {generateId, updateDocument} from './documents';
+export {generateDocumentId, updateDocument} from './documents';

@@ -1,6 +1,6 @@
 import type {User} from '@permea/domain';
 import {adminAuth} from '../admin';
-import {generateId, writeDocument} from './documents';
+import {generateDocumentId, writeDocument} from './documents';
 
 export const TEST_ADDRESS = {line: '18 Lakeview Road', city: 'Springfield', postcode: '62704'};
 export const OTHER_ADDRESS = {line: '4 Mill Lane', city: 'Decatur', postcode: '62521'};
@@ -10,7 +10,7 @@ type AuthFields = Partial<Credentials> & {emailVerified?: boolean};
 
 /** Creates an account that has not completed profile setup. */
 export async function createAuthUser({
-  id = generateId(),
+  id = generateDocumentId(),
   email = `${id.toLowerCase()}@example.com`,
   password = 'test-password',
   emailVerified = true,

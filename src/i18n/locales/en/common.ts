@@ -14,6 +14,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   urgentHelp: 'Leak or no water?',
   signOut: 'Sign out',
+  call: 'Call {{phone}}',
   addAsset: 'Add asset',
   bookService: 'Book service',
   viewRequest: 'View request',

@@ -2,8 +2,6 @@ export const profile = {
   title: 'Profile',
   edit: 'Edit',
   editTitle: 'Edit profile',
-  bills: 'Bills',
-  giftCards: 'Gift cards',
   setup: {
     title: 'Set up your profile',
     message: 'So that our technician can find you and call ahead.',

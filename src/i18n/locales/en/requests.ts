@@ -3,7 +3,6 @@ export const requests = {
     open: 'Open',
     openWithCount: 'Open ({{requestCount}})',
     history: 'History',
-    bills: 'Bills',
   },
   empty: {
     open: {
@@ -47,7 +46,6 @@ export const requests = {
     cancel: 'Cancel request',
     viewBill: 'View bill',
     bookAgain: 'Book again',
-    call: 'Call {{phone}}',
     connectToChange: 'Connect to the internet to reschedule or cancel.',
   },
   timeline: {
@@ -76,7 +74,6 @@ export const requests = {
   bills: {
     title: 'Bill for {{amount}}',
     connectToLoad: 'Connect to the internet to check for a bill.',
-    issuedOn: 'Issued {{date}}',
     notIssuedTitle: 'Bill not issued yet',
     notIssuedMessage: 'It will appear here when it is ready.',
   },

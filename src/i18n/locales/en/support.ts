@@ -26,7 +26,6 @@ export const support = {
   suggestion: 'Try first: {{title}}',
   contact: {
     title: 'Still need help?',
-    call: 'Call {{phone}}',
     email: 'E-mail {{email}}',
   },
   urgent: {

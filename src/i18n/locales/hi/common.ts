@@ -16,6 +16,7 @@ export const common: typeof en.common = {
   tomorrow: 'कल',
   urgentHelp: 'रिसाव है या पानी नहीं आ रहा?',
   signOut: 'साइन आउट',
+  call: 'कॉल करें: {{phone}}',
   addAsset: 'उपकरण जोड़ें',
   bookService: 'सर्विस बुक करें',
   viewRequest: 'अनुरोध देखें',

@@ -4,8 +4,6 @@ export const profile: typeof en.profile = {
   title: 'प्रोफ़ाइल',
   edit: 'बदलें',
   editTitle: 'प्रोफ़ाइल बदलें',
-  bills: 'बिल',
-  giftCards: 'गिफ़्ट कार्ड',
   setup: {
     title: 'अपनी प्रोफ़ाइल बनाएँ',
     message: 'ताकि हमारे तकनीशियन आप तक पहुँच सकें और पहले फ़ोन कर सकें।',

@@ -5,7 +5,6 @@ export const requests: typeof en.requests = {
     open: 'चालू',
     openWithCount: 'चालू ({{requestCount}})',
     history: 'इतिहास',
-    bills: 'बिल',
   },
   empty: {
     open: {
@@ -49,7 +48,6 @@ export const requests: typeof en.requests = {
     cancel: 'अनुरोध रद्द करें',
     viewBill: 'बिल देखें',
     bookAgain: 'फिर बुक करें',
-    call: '{{phone}} पर कॉल करें',
     connectToChange: 'समय बदलने या रद्द करने के लिए इंटरनेट से जुड़ें।',
   },
   timeline: {
@@ -78,7 +76,6 @@ export const requests: typeof en.requests = {
   bills: {
     title: '{{amount}} का बिल',
     connectToLoad: 'बिल देखने के लिए इंटरनेट से जुड़ें।',
-    issuedOn: '{{date}} को जारी',
     notIssuedTitle: 'बिल अभी जारी नहीं हुआ',
     notIssuedMessage: 'सर्विस टीम के जारी करते ही यह यहाँ दिखेगा।',
   },

@@ -28,7 +28,6 @@ export const support: typeof en.support = {
   suggestion: 'पहले आज़माएँ: {{title}}',
   contact: {
     title: 'और मदद चाहिए?',
-    call: 'कॉल: {{phone}}',
     email: '{{email}} पर ई-मेल करें',
   },
   urgent: {

@@ -1,6 +1,6 @@
 import type {Notification} from '@permea/domain';
-import type {StatusStyle} from '../../components/display/Chip';
-import {REQUEST_STATUS_STYLES} from '../../components/display/RequestStatusChip';
+import type {StatusStyle} from './Chip';
+import {REQUEST_STATUS_STYLES} from './RequestStatusChip';
 
 export const NOTIFICATION_KIND_STYLES: Record<Notification['kind'], StatusStyle> = {
   status: {icon: 'timeline-check-outline', variant: 'accent'},

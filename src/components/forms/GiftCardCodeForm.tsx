@@ -3,14 +3,14 @@ import {callableSchemas} from '@permea/domain';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform, StyleSheet} from 'react-native';
-import {Button} from '../../components/controls/Button';
-import {ActionHint} from '../../components/feedback/ActionHint';
-import {TextField} from '../../components/forms/TextField';
 import {useAction} from '../../hooks/useAction';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useDependencies} from '../../platform/dependencies';
 import {callFunction} from '../../services/callables';
-import {formatGiftCardCode} from './giftCardCode';
+import {formatGiftCardCode} from '../../utils/giftCardCode';
+import {Button} from '../controls/Button';
+import {ActionHint} from '../feedback/ActionHint';
+import {TextField} from './TextField';
 
 type Props = {onClaimed: (giftCardId: string) => void; autoFocus?: boolean};
 

@@ -14,7 +14,7 @@ import {useIsVisitMissed} from './useIsVisitMissed';
 
 type Props = {request: ServiceRequest};
 
-export function RequestHero({request}: Props) {
+export function RequestStatusCard({request}: Props) {
   const {formatRelativeDate, formatTimeRange} = useDateFormatter();
   const isVisitMissed = useIsVisitMissed(request);
   const {status, slotStart, slotEnd, technicianName} = request;

@@ -13,7 +13,7 @@ import {spacing} from '../../theme/metrics';
 
 type Props = {onEdit: () => void};
 
-export function ContactCard({onEdit}: Props) {
+export function ProfileCard({onEdit}: Props) {
   const {t} = useTranslation();
   const {fullName, email, phone, address} = useProfile();
   return (

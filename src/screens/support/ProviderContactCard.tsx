@@ -11,7 +11,9 @@ import {spacing} from '../../theme/metrics';
 
 type Props = {provider: Provider};
 
-export function ContactCard({provider: {name, openingHours, supportPhone, supportEmail}}: Props) {
+export function ProviderContactCard({
+  provider: {name, openingHours, supportPhone, supportEmail},
+}: Props) {
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
 
@@ -29,7 +31,7 @@ export function ContactCard({provider: {name, openingHours, supportPhone, suppor
         <Button
           variant="secondary"
           icon="phone"
-          label={t('support.contact.call', {phone: supportPhone})}
+          label={t('common.call', {phone: supportPhone})}
           onPress={() => openUrl(`tel:${normalizePhone(supportPhone)}`)}
         />
       )}
