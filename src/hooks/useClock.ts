@@ -15,6 +15,8 @@ function updateClock(): void {
 /** Drives `useNow` and `useToday`. Mounted once. */
 export function useClockUpdates(): void {
   useEffect(() => {
+    // On Android the store outlives the React root.
+    updateClock();
     const timer = setInterval(updateClock, UPDATE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);

@@ -2,7 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
-import {Touchable} from '../components/controls/Touchable';
+import {TAB_ROLE, Touchable} from '../components/controls/Touchable';
 import {AppText} from '../components/display/AppText';
 import {Icon, type IconName} from '../components/display/Icon';
 import {useBottomInset} from '../components/layout/contentInsets';
@@ -50,7 +50,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

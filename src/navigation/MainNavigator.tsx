@@ -1,4 +1,4 @@
-import {NavigationContainer, type LinkingOptions} from '@react-navigation/native';
+import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState} from 'react';
 import {AssetsContext, useAssetsQuery} from '../hooks/useAssets';
@@ -27,21 +27,16 @@ import {
   setRouteStack,
 } from '../store/routeStack';
 import {BackgroundTasks} from './BackgroundTasks';
+import type {DeepLinks} from './createDeepLinks';
 import type {MainParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 import {useNavigationTheme} from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<MainParamList>();
 
-const deepLinks: LinkingOptions<MainParamList> = {
-  prefixes: ['permea://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {RequestDetail: 'requests/:requestId([A-Za-z0-9_-]+)'},
-  },
-};
+type Props = {deepLinks: DeepLinks};
 
-export function MainNavigator() {
+export function MainNavigator({deepLinks}: Props) {
   const theme = useNavigationTheme();
   const assetsQuery = useAssetsQuery();
   const [initialRoutes] = useState(readPersistedRouteStack);

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ProfileContext, useProfileQuery} from '../hooks/useProfile';
 import {useProvider} from '../hooks/useProvider';
 import {usePushTokenRegistration} from '../hooks/usePushTokenRegistration';
@@ -7,22 +8,24 @@ import {DeletionPendingScreen} from '../screens/profile/DeletionPendingScreen';
 import {ProfileSetupScreen} from '../screens/profile/ProfileSetupScreen';
 import {useSessionStore} from '../store/sessionStore';
 import {AuthNavigator} from './AuthNavigator';
+import {createDeepLinks, type DeepLinks} from './createDeepLinks';
 import {MainNavigator} from './MainNavigator';
 
 export function RootNavigator() {
   const session = useSessionStore(state => state.session);
+  const [deepLinks] = useState(createDeepLinks);
   if (session === null) {
     return <AuthNavigator />;
   }
   return (
     // The key discards all component state when the user changes.
     <SessionContext key={session.userId} value={session}>
-      <AccountNavigator />
+      <AccountNavigator deepLinks={deepLinks} />
     </SessionContext>
   );
 }
 
-function AccountNavigator() {
+function AccountNavigator({deepLinks}: {deepLinks: DeepLinks}) {
   const providerQuery = useProvider();
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
@@ -41,7 +44,11 @@ function AccountNavigator() {
   }
   return (
     <ProfileContext value={profile}>
-      {profile.deletionRequestedAt === undefined ? <MainNavigator /> : <DeletionPendingScreen />}
+      {profile.deletionRequestedAt === undefined ? (
+        <MainNavigator deepLinks={deepLinks} />
+      ) : (
+        <DeletionPendingScreen />
+      )}
     </ProfileContext>
   );
 }

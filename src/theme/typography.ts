@@ -21,6 +21,9 @@ const TYPE_SCALE = {
 } as const;
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** Layouts hold up to this text size; iOS would scale to 3.6. */
+export const MAX_FONT_SCALE = 2;
+
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
 export function getTextStyle(

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {radius, sizes, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {AppText} from '../display/AppText';
-import {Touchable} from './Touchable';
+import {TAB_ROLE, Touchable} from './Touchable';
 
 export type Option<Value> = {value: Value; label: string};
 
@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && {backgroundColor: colors.surfaceRaised}]}

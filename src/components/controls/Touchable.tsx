@@ -1,10 +1,14 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
 

@@ -2,7 +2,12 @@ import {Text, type TextProps, type TextStyle} from 'react-native';
 import {useLanguage} from '../../store/settingsStore';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/theme';
-import {getTextStyle, type FontWeight, type TextVariant} from '../../theme/typography';
+import {
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type FontWeight,
+  type TextVariant,
+} from '../../theme/typography';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -23,6 +28,7 @@ export function AppText({
   const language = useLanguage();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         getTextStyle(variant, language, weight),

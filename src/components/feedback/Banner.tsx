@@ -1,7 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {NavigationContext} from '@react-navigation/native';
+import {use, useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import type {ColorVariant} from '../../theme/colors';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
+import {joinDetails} from '../../utils/text';
 import {TextButton} from '../controls/TextButton';
 import {AppText} from '../display/AppText';
 import {Icon, type IconName} from '../display/Icon';
@@ -19,6 +22,15 @@ export function Banner({variant, icon, title, message, actions = []}: Props) {
   const {colors} = useTheme();
   // `infoContainer` is nearly the colour of the screen's gradient.
   const backgroundColor = variant === 'info' ? colors.surfaceRaised : colors[`${variant}Container`];
+  const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    // aria-live has no effect on iOS.
+    if (Platform.OS === 'ios' && (navigation?.isFocused() ?? true)) {
+      AccessibilityInfo.announceForAccessibility(joinDetails(title, message));
+    }
+  }, [navigation, title, message]);
+
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, {backgroundColor}]}>
       <Icon name={icon} size={20} color={variant} />

@@ -3,7 +3,7 @@ import {StyleSheet, TextInput} from 'react-native';
 import {useLanguage} from '../../store/settingsStore';
 import {spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
-import {getTextStyle} from '../../theme/typography';
+import {getTextStyle, MAX_FONT_SCALE} from '../../theme/typography';
 
 export type BaseTextInputProps = ComponentPropsWithRef<typeof TextInput>;
 
@@ -16,6 +16,7 @@ export function BaseTextInput({style, ...inputProps}: BaseTextInputProps) {
     <TextInput
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[
         styles.input,

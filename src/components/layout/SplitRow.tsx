@@ -28,5 +28,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  content: {flexGrow: 1, flexShrink: 1},
+  // No flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks.
+  content: {flexGrow: 1, maxWidth: '100%'},
 });

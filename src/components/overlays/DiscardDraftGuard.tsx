@@ -14,7 +14,8 @@ export function DiscardDraftGuard({draftKey}: Props) {
 
   usePreventRemove(useHasDraft(draftKey), ({data}) => {
     // A save removes the draft and navigates before this component renders again.
-    if (hasDraft(draftKey)) {
+    // A screen under another cannot ask, and leaves its draft stored.
+    if (hasDraft(draftKey) && navigation.isFocused()) {
       setBlockedAction(data.action);
     } else {
       navigation.dispatch(data.action);

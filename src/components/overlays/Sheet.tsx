@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {use, useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
@@ -29,6 +30,16 @@ export type SheetProps = {
 };
 
 export function Sheet({isVisible, ...contentProps}: SheetProps) {
+  const {onClose} = contentProps;
+  // Undefined outside a navigator.
+  const navigation = use(NavigationContext);
+
+  // A modal would stay above a screen that a notification or a link opens.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [navigation, isVisible, onClose],
+  );
+
   return (
     <Modal
       visible={isVisible}
@@ -37,7 +48,7 @@ export function Sheet({isVisible, ...contentProps}: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={contentProps.title}
-      onRequestClose={contentProps.onClose}
+      onRequestClose={onClose}
     >
       <SheetContent {...contentProps} />
       {/* A modal covers the app's own toast host. */}

@@ -3,7 +3,7 @@ import {emailSchema} from '@permea/domain';
 import {useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import * as z from 'zod';
 import {Button} from '../../components/controls/Button';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
@@ -37,6 +37,12 @@ export function SignInForm() {
   const showEmailError = createFieldErrorHandler(form, 'email');
   const showPasswordError = createFieldErrorHandler(form, 'password');
 
+  function openCodeEntry(email: string): void {
+    // A new screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    navigation.navigate('CodeEntry', {email});
+  }
+
   const signIn = useAuthAction(
     form.handleSubmit(credentials => signInWithPassword(firebase, credentials)),
     {
@@ -48,7 +54,7 @@ export function SignInForm() {
   const requestCode = useAuthAction(
     form.handleSubmit(async ({email}) => {
       await callFunction(firebase, 'requestCode', {email});
-      navigation.navigate('CodeEntry', {email});
+      openCodeEntry(email);
     }),
     {rate_limited: showEmailError},
   );
@@ -97,7 +103,7 @@ export function SignInForm() {
           <Button
             variant="secondary"
             label={t('auth.signIn.enterCode')}
-            onPress={form.handleSubmit(({email}) => navigation.navigate('CodeEntry', {email}))}
+            onPress={form.handleSubmit(({email}) => openCodeEntry(email))}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import {useDependencies} from '../../platform/dependencies';
 import {callFunction} from '../../services/callables';
 import {getErrorCode, isRetryableErrorCode} from '../../services/errors';
 import {generateDocumentId} from '../../services/firebase';
+import {hideToast} from '../../utils/showToast';
 
 /** An `applyGiftCard` call that may have committed, with the data that was on screen when it began. */
 type Attempt = {redemptionId: string; giftCardId: string; bill: Bill; giftCards: GiftCard[]};
@@ -61,6 +62,8 @@ export function useGiftCardRedemption(
     isPending: applyAction.isPending,
     selectCard(giftCardId) {
       if (!applyAction.isPending && giftCardId !== attempt?.giftCardId) {
+        // A failed attempt's Retry would apply the previous card.
+        hideToast();
         setAttempt(undefined);
         setSelectedId(giftCardId);
       }

@@ -36,11 +36,17 @@ function ContactForm({assetId, contact}: ContactFormProps) {
   const {t} = useTranslation();
   const openNextStep = useOpenNextStep('BookingReview');
   const form = useForm({defaultValues: contact, resolver: zodResolver(contactSchema)});
-  useDraftSync(form, contact, ({address: {line, city, postcode}, contactPhone}) =>
-    updateBookingDraft({
-      typedAddresses: {...readBookingDraft().typedAddresses, [assetId]: {line, city, postcode}},
-      contactPhone,
-    }),
+  useDraftSync(form, contact, ({address: {line, city, postcode}, contactPhone}, changedFieldName) =>
+    updateBookingDraft(
+      changedFieldName === 'contactPhone'
+        ? {contactPhone}
+        : {
+            typedAddresses: {
+              ...readBookingDraft().typedAddresses,
+              [assetId]: {line, city, postcode},
+            },
+          },
+    ),
   );
 
   return (

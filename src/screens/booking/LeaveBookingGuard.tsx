@@ -22,8 +22,8 @@ export function LeaveBookingGuard() {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(route.key === firstStepKey && isDraftResumable(draft), ({data: {action}}) => {
-    // A reset comes from `useBookingNavigation`, not from the user going back.
-    if (action.type === 'RESET') {
+    // Neither a reset nor an action of a screen above this one is the user going back.
+    if (action.type === 'RESET' || !navigation.isFocused()) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);

@@ -6,7 +6,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 export function useDraftSync<Values extends FieldValues, Output>(
   {reset, subscribe}: UseFormReturn<Values, unknown, Output>,
   draftValues: NoInfer<Values>,
-  persistValues: (values: NoInfer<Values>) => void,
+  persistValues: (values: NoInfer<Values>, changedFieldName?: string) => void,
 ): void {
   const navigation = useAppNavigation();
 
@@ -14,9 +14,9 @@ export function useDraftSync<Values extends FieldValues, Output>(
     () =>
       subscribe({
         formState: {values: true},
-        callback({type, values}) {
+        callback({type, name, values}) {
           if (type === 'change') {
-            persistValues(values);
+            persistValues(values, name);
           }
         },
       }),

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {TAB_ROLE} from '../../../src/components/controls/Touchable';
 
 type Name = string | RegExp;
 
@@ -8,7 +9,7 @@ async function pressControl(role: string, name: Name) {
 }
 
 export const pressButton = (name: Name) => pressControl('button', name);
-export const pressTab = (name: Name) => pressControl('tab', name);
+export const pressTab = (name: Name) => pressControl(TAB_ROLE, name);
 export const pressRadio = (name: Name) => pressControl('radio', name);
 export const pressSwitch = (name: Name) => pressControl('switch', name);
 
