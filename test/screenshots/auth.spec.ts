@@ -13,6 +13,7 @@ test('sign in', async ({app, context, t, captureScreen}) => {
   await expect(app.getText(t('errors.wrong_password'))).toBeVisible();
   await captureScreen('sign-in-wrong-password');
 
+  await app.getField(t('auth.password')).fill('another-password');
   await context.setOffline(true);
   await expect(app.getText(t('common.offline.title'))).toBeVisible();
   await app.getButton(t('auth.signIn.submit')).click();

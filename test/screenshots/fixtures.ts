@@ -54,7 +54,7 @@ export const test = baseTest.extend({
       page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${project.name}-${colorScheme}/${name}.png`,
         animations: 'disabled',
-        style: '.system-notification {display: none}',
+        style: '.system-notification {display: none} * {outline: none !important}',
       });
 
     await use(async (name: string, {includeEnd = false} = {}) => {
@@ -64,10 +64,13 @@ export const test = baseTest.extend({
         if (project.name === 'default') {
           expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
         }
-        if (includeEnd && (await scrollViewsTo(page, 100_000)) > 0) {
+      }
+      if (includeEnd && (await scrollViewsTo(page, 100_000)) > 0) {
+        for (const colorScheme of colorSchemes) {
+          await page.emulateMedia({colorScheme});
           await saveImage(colorScheme, `${name}-end`);
-          await scrollViewsTo(page, 0);
         }
+        await scrollViewsTo(page, 0);
       }
     });
   },

@@ -21,14 +21,14 @@ test('notification list', async ({app, page, user, sample, t, captureScreen}) =>
     {
       requestStatus: 'completed',
       title: 'Service completed',
-      body: 'Office dispenser is ready to use.',
+      body: 'Mei Tan finished work on Office dispenser, booked for Mon, 4 Jan, 8:00 AM.',
       sentAt: nowMs - 5 * DAY_MS,
       read: true,
     },
     {
       requestStatus: 'in_progress',
       title: 'Work has started',
-      body: 'Mei Tan is working on Office dispenser.',
+      body: 'Mei Tan is working on Office dispenser, booked for Mon, 4 Jan, 8:00 AM.',
       sentAt: nowMs - 5 * DAY_MS - 40 * MINUTE_MS,
       read: true,
     },

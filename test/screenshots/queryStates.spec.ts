@@ -1,5 +1,6 @@
 import {PORTS} from '../../dev/settings';
 import {getRouteStackEntry} from '../helpers/routeStack';
+import {seedAsset, seedBill, seedNotification, seedRequest} from '../helpers/seed';
 import {expect, test} from './fixtures';
 
 const FIRESTORE_URL_PATTERN = new RegExp(`:${PORTS.firestore}/`);
@@ -63,6 +64,62 @@ for (const [screenName, route] of Object.entries(LIST_ROUTES)) {
 
     await expect(app.getHeading(t('common.loadError.title'))).toBeVisible();
     await captureScreen(`state-error-${screenName}`);
+  });
+}
+
+const MALFORMED_DOCUMENT_ROUTES = {
+  request: async userId => ({
+    name: 'RequestDetail',
+    params: {requestId: (await seedRequest({userId, serviceType: 'unknown'})).id},
+  }),
+  bill: async userId => ({
+    name: 'BillDetail',
+    params: {billId: (await seedBill({userId, status: 'unknown'})).id},
+  }),
+};
+
+for (const [screenName, seedRoute] of Object.entries(MALFORMED_DOCUMENT_ROUTES)) {
+  test(`malformed ${screenName}`, async ({app, user, t, captureScreen}) => {
+    await app.open(user, await seedRoute(user.id));
+
+    await expect(app.getHeading(t('common.loadError.title'))).toBeVisible();
+    await captureScreen(`state-error-${screenName}`);
+  });
+}
+
+for (const [screenName, route] of Object.entries({
+  bill: DOCUMENT_ROUTES.bill,
+  article: LIST_ROUTES.article,
+})) {
+  test(`missing ${screenName}`, async ({app, user, t, captureScreen}) => {
+    await app.open(user, route);
+
+    await expect(app.getHeading(t('common.notFound.title'))).toBeVisible();
+    await captureScreen(`state-not-found-${screenName}`);
+  });
+}
+
+for (const screenName of ['asset-detail', 'bills', 'support', 'article', 'notifications']) {
+  test(`${screenName} offline with saved data`, async ({
+    app,
+    page,
+    context,
+    user,
+    t,
+    captureScreen,
+  }) => {
+    const {id: assetId, userId} = await seedAsset({userId: user.id});
+    const request = await seedRequest({userId, assetId});
+    await seedBill({userId, requestId: request.id});
+    await seedNotification({userId});
+    await app.open(user, {...LIST_ROUTES[screenName], params: {assetId, articleId: 'ro-leak'}});
+    await page.waitForFunction(key => key in localStorage, `user/${userId}/cache/articles?all`);
+    await expect(page.getByRole('progressbar')).toBeHidden();
+
+    await context.setOffline(true);
+
+    await expect(app.getText(t('common.offline.title'))).toBeVisible();
+    await captureScreen(`state-offline-${screenName}`);
   });
 }
 

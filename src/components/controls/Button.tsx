@@ -6,13 +6,14 @@ import {AppText} from '../display/AppText';
 import {Icon, type IconName} from '../display/Icon';
 import {Touchable} from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary' | 'onGradient';
 
 const BUTTON_COLORS: Record<ButtonVariant | 'disabled', {fill: ColorName; text: ColorName}> = {
   primary: {fill: 'primary', text: 'onPrimary'},
   secondary: {fill: 'primaryContainer', text: 'primary'},
   danger: {fill: 'danger', text: 'onPrimary'},
   dangerSecondary: {fill: 'dangerContainer', text: 'danger'},
+  onGradient: {fill: 'onGradient', text: 'gradientText'},
   disabled: {fill: 'neutralContainer', text: 'neutral'},
 };
 

@@ -31,7 +31,7 @@ export function TextButton({
       style={styles.button}
     >
       {icon && <Icon name={icon} size={18} color={textColor} />}
-      <AppText weight={500} color={textColor} style={styles.label}>
+      <AppText weight={600} color={textColor} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {Illustration, type IllustrationName} from '../artwork/Illustration';
@@ -17,10 +17,23 @@ type Props = {
 
 export function EmptyView({artwork, title, message, children}: Props) {
   const {colors} = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  // Smaller artwork keeps the buttons in view on a short screen.
+  const isCompact = height / fontScale < 660;
   return (
     <Card>
-      <View style={[styles.artwork, {backgroundColor: colors.primaryContainer}]}>
-        {typeof artwork === 'string' ? <Illustration name={artwork} size={112} /> : artwork}
+      <View
+        style={[
+          styles.artwork,
+          isCompact && styles.compactArtwork,
+          {backgroundColor: colors.primaryContainer},
+        ]}
+      >
+        {typeof artwork === 'string' ? (
+          <Illustration name={artwork} size={isCompact ? 64 : 112} />
+        ) : (
+          artwork
+        )}
       </View>
       <View style={styles.text}>
         <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
@@ -37,6 +50,7 @@ export function EmptyView({artwork, title, message, children}: Props) {
 
 const styles = StyleSheet.create({
   artwork: {alignItems: 'center', paddingVertical: 20, borderRadius: radius.button},
+  compactArtwork: {paddingVertical: spacing.sm},
   title: {alignSelf: 'center', maxWidth: 240},
   text: {gap: 6, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg},
 });

@@ -1,6 +1,6 @@
 import {formatPostalAddress} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AssetArt} from '../../components/artwork/AssetArt';
 import {AppText} from '../../components/display/AppText';
 import {Card, ListCard} from '../../components/display/Card';
@@ -14,8 +14,9 @@ type Props = {asset: LocalAsset};
 
 export function AssetHeading({asset}: Props) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, width / fontScale < 360 && styles.stackedHeading]}>
       <Card style={styles.artCard}>
         <AssetArt type={asset.type} size={92} />
       </Card>
@@ -73,8 +74,9 @@ export function AssetProperties({asset}: Props) {
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
-  artCard: {padding: spacing.sm},
-  headingText: {flex: 1, gap: spacing.xs},
+  stackedHeading: {flexDirection: 'column', alignItems: 'stretch'},
+  artCard: {alignSelf: 'flex-start', padding: spacing.sm},
+  headingText: {flexShrink: 1, gap: spacing.xs},
   property: {flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md},
   propertyLabel: {maxWidth: '50%'},
   propertyValue: {flex: 1},

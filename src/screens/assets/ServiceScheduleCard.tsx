@@ -31,7 +31,10 @@ export function ServiceScheduleCard({asset}: Props) {
         </AppText>
       </SplitRow>
       {schedule ? (
-        <ScheduleProgress schedule={schedule} />
+        <ScheduleProgress
+          schedule={schedule}
+          wasMaintained={asset.lastMaintenanceAt !== undefined}
+        />
       ) : (
         <AppText variant="caption" color="textMuted">
           {t('assets.schedule.noDueDate')}
@@ -41,7 +44,9 @@ export function ServiceScheduleCard({asset}: Props) {
   );
 }
 
-function ScheduleProgress({schedule}: {schedule: ServiceSchedule}) {
+type ScheduleProgressProps = {schedule: ServiceSchedule; wasMaintained: boolean};
+
+function ScheduleProgress({schedule, wasMaintained}: ScheduleProgressProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatDate} = useDateFormatter();
@@ -69,7 +74,9 @@ function ScheduleProgress({schedule}: {schedule: ServiceSchedule}) {
         }
       >
         <AppText variant="caption" color="textMuted">
-          {t('assets.schedule.since', {date: formatDate(startDate, 'shortDate')})}
+          {t(wasMaintained ? 'assets.schedule.maintainedOn' : 'assets.schedule.installedOn', {
+            date: formatDate(startDate, 'shortDate'),
+          })}
         </AppText>
       </SplitRow>
     </>

@@ -34,9 +34,13 @@ export function BillHeading({bill}: Props) {
       >
         {formatAmount(calculateBillTotals(bill).total)}
       </AppText>
+      {nickname !== undefined && (
+        <AppText variant="label" color="textMuted" align="center">
+          {nickname}
+        </AppText>
+      )}
       <AppText variant="caption" color="textMuted" align="center">
         {joinDetails(
-          nickname,
           reference,
           t('billing.issuedOn', {date: formatDate(bill.issuedAt, 'shortDate')}),
         )}

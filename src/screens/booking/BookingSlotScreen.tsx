@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {ActionHint} from '../../components/feedback/ActionHint';
 import {selectBookingSlot} from '../../store/bookingDraft';
 import {BookingStep} from './BookingStep';
 import {SlotIssueBanner} from './SlotIssueBanner';
@@ -22,6 +23,7 @@ export function BookingSlotScreen() {
       />
       <StepFooter isDisabled={slot === undefined || slotIssue !== undefined} onPress={openNextStep}>
         {slotIssue && <SlotIssueBanner issue={slotIssue} />}
+        {!slot && !slotIssue && <ActionHint message={t('booking.slot.chooseTime')} />}
       </StepFooter>
     </BookingStep>
   );

@@ -1,6 +1,7 @@
 import type {ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {BookServiceButton} from '../../components/controls/BookServiceButton';
+import {SectionHeader} from '../../components/display/SectionHeader';
 import {NoAssetsView} from '../../components/feedback/NoAssetsView';
 import {QueryView} from '../../components/feedback/QueryView';
 import {BlockSkeleton, ListCardSkeleton} from '../../components/feedback/Skeleton';
@@ -68,6 +69,7 @@ function HomeContent({hasAssets, openRequests}: HomeContentProps) {
       )}
       {openRequests.length > 0 && <OpenRequestSection openRequests={openRequests} />}
       <AttentionSection />
+      {openRequests.length === 0 && hasAssets && <SectionHeader title={t('home.howItWorks')} />}
       {openRequests.length === 0 && <FeatureList />}
     </ScreenScrollView>
   );

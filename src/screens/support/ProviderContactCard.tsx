@@ -29,7 +29,7 @@ export function ProviderContactCard({
       </View>
       {!!supportPhone && (
         <Button
-          variant="secondary"
+          variant="onGradient"
           icon="phone"
           label={t('common.call', {phone: supportPhone})}
           onPress={() => openUrl(`tel:${normalizePhone(supportPhone)}`)}

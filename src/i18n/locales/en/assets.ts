@@ -40,7 +40,7 @@ export const assets = {
     interval: 'Service interval',
     intervalValue_one: 'Every month',
     intervalValue_other: 'Every {{count}} months',
-    intervalHint: 'Home tells you two weeks before service is due.',
+    intervalHint: 'A reminder appears on Home two weeks before service is due.',
     decreaseInterval: 'Shorter interval',
     increaseInterval: 'Longer interval',
     hasAddress: 'Installed at another address',
@@ -48,7 +48,8 @@ export const assets = {
   schedule: {
     title_one: 'Service every month',
     title_other: 'Service every {{count}} months',
-    since: 'Since {{date}}',
+    maintainedOn: 'Maintained {{date}}',
+    installedOn: 'Installed {{date}}',
     dueOn: 'Due {{date}}',
     noDueDate: 'Add the install date to see when service is due.',
   },

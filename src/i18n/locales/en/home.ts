@@ -4,6 +4,7 @@ export const home = {
   inDays_one: 'tomorrow',
   inDays_other: 'in {{count}} days',
   openRequests: 'Open requests',
+  howItWorks: 'How it works',
   seeAll: 'See all',
   appointment: {
     next: 'Next appointment',

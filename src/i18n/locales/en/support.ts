@@ -50,7 +50,7 @@ export const support = {
         step3: {
           title: 'Leave it off',
           detail:
-            'Open no housing or panel. Flooded equipment needs an inspection before you use it again.',
+            'Do not open any housing or panel. Flooded equipment needs an inspection before you use it again.',
         },
       },
       noWater: {

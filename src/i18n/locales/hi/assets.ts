@@ -3,7 +3,7 @@ import type {en} from '../en';
 export const assets: typeof en.assets = {
   empty: {
     title: 'सर्विस बुक करने के लिए अपना पहला उपकरण जोड़ें',
-    message: 'प्यूरीफ़ायर, डिस्पेंसर, वेसल, स्किड या लेवल कंट्रोलर। इसमें एक मिनट से भी कम लगता है।',
+    message: 'प्यूरीफ़ायर, डिस्पेंसर, वेसल, स्किड या लेवल कंट्रोलर। इसमें एक मिनट से भी कम समय लगता है।',
   },
   search: {
     label: 'उपकरण खोजें',
@@ -50,7 +50,8 @@ export const assets: typeof en.assets = {
   schedule: {
     title_one: 'हर महीने सर्विस',
     title_other: 'हर {{count}} महीने में सर्विस',
-    since: '{{date}} से',
+    maintainedOn: 'रखरखाव {{date}}',
+    installedOn: 'लगाया गया {{date}}',
     dueOn: 'अगली {{date}}',
     noDueDate: 'अगली सर्विस की तारीख देखने के लिए लगाने की तारीख जोड़ें।',
   },

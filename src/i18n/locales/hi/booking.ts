@@ -34,6 +34,7 @@ export const booking: typeof en.booking = {
       current: 'आपका मौजूदा समय',
     },
     missing: 'वह समय अब उपलब्ध नहीं है',
+    chooseTime: 'आगे बढ़ने के लिए समय चुनें।',
     chooseAnother: 'कोई दूसरा समय चुनें।',
     emptyTitle: 'कोई समय उपलब्ध नहीं',
     emptyMessage: 'अगले 60 दिनों में कोई समय खाली नहीं है। कुछ समय बाद फिर देखें, या ज़रूरी हो तो हमसे संपर्क करें।',

@@ -6,7 +6,7 @@ export const common: typeof en.common = {
   back: 'वापस',
   close: 'बंद करें',
   retry: 'फिर कोशिश करें',
-  dismiss: 'हटाएँ',
+  dismiss: 'खारिज करें',
   loading: 'लोड हो रहा है',
   showMore: 'और दिखाएँ',
   clearSearch: 'खोज मिटाएँ',

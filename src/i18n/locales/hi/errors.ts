@@ -15,7 +15,7 @@ export const errors: typeof en.errors = {
   invalid_code: 'कोड गलत है। जाँचकर फिर कोशिश करें।',
   mail_failed: 'ई-मेल भेजा नहीं जा सका।',
   slot_full: 'यह स्लॉट अभी-अभी भर गया',
-  slot_out_of_range: 'उस समय में अब 24 घंटे से कम बचे हैं',
+  slot_out_of_range: 'उस स्लॉट के शुरू होने में 24 घंटे से कम बचे हैं',
   asset_has_open_request: 'इस उपकरण का एक अनुरोध पहले से चालू है',
   request_not_modifiable: 'यह अनुरोध अब बदला नहीं जा सकता।',
   gift_card_not_found: 'यह कोड नहीं मिला। जाँचकर फिर कोशिश करें।',

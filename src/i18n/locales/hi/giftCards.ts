@@ -11,7 +11,7 @@ export const giftCards: typeof en.giftCards = {
   emptyTitle: 'अभी कोई गिफ़्ट कार्ड नहीं',
   emptyMessage: 'ऊपर कोड डालें, फिर कार्ड को किसी बकाया बिल पर लगाएँ।',
   balance: 'बैलेंस',
-  ofInitialValue: 'कुल {{initialValue}} में से',
+  ofInitialValue: '(कुल {{initialValue}})',
   balanceOfInitialValue: '{{initialValue}} में से {{balance}}',
   validUntil: '{{date}} तक मान्य',
   statuses: {

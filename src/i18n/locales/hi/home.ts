@@ -6,6 +6,7 @@ export const home: typeof en.home = {
   inDays_one: 'कल',
   inDays_other: '{{count}} दिन में',
   openRequests: 'चालू अनुरोध',
+  howItWorks: 'यह कैसे काम करता है',
   seeAll: 'सभी देखें',
   appointment: {
     next: 'अगली विज़िट',

@@ -23,7 +23,7 @@ export const notifications: typeof en.notifications = {
       subtitle: 'पुष्टि होने और तकनीशियन तय होने पर',
     },
     reminder: {
-      title: 'अपॉइंटमेंट के रिमाइंडर',
+      title: 'विज़िट के रिमाइंडर',
       subtitle: 'विज़िट से 24 घंटे और 2 घंटे पहले',
     },
     allow: 'सूचनाएँ चालू करें',

@@ -92,7 +92,7 @@ export const requests: typeof en.requests = {
     },
     reasonRequired: 'कोई कारण चुनें।',
     otherReasonLabel: 'आपका कारण',
-    keep: 'विज़िट रहने दें',
+    keep: 'विज़िट बनाए रखें',
     connectToCancel: 'रद्द करने के लिए इंटरनेट से जुड़ें।',
     workStartedTitle: 'काम शुरू हो चुका है',
     workStartedMessage:
