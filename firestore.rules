@@ -5,8 +5,16 @@ rules_version = '2';
 // bypass these rules. The limits repeat those in domain/src/input/.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A code sign-in resets an unverified account, whose earlier ID tokens last up to an hour.
+    function isSignedInAfterReset() {
+      let resetPath = /databases/$(database)/documents/accountResets/$(request.auth.uid);
+      return !exists(resetPath)
+        || request.auth.token.auth_time * 1000 > get(resetPath).data.resetAtMs;
+    }
+
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null
+        && (request.auth.token.get('email_verified', false) || isSignedInAfterReset());
     }
 
     function isUser(userId) {

@@ -6,6 +6,7 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import * as z from 'zod';
+import {assertSignedInAfterReset} from './auth/accountResets';
 import type {Context, PublicContext, UserContext} from './context';
 import {createCallableError, hasErrorCode} from './errors';
 
@@ -18,21 +19,28 @@ export function createPublicContext(
   return {...context, ipAddress: forwardedAddress ?? 'unknown'};
 }
 
-export function createUserContext(context: Context, {auth}: CallableRequest): UserContext {
+export async function createUserContext(
+  context: Context,
+  {auth}: CallableRequest,
+): Promise<UserContext> {
   if (!auth) {
     throw new HttpsError('unauthenticated', 'The request has no ID token');
   }
-  return {...context, userId: auth.uid, authTimeMs: auth.token.auth_time * 1000};
+  const userContext = {...context, userId: auth.uid, authTimeMs: auth.token.auth_time * 1000};
+  if (!auth.token.email_verified) {
+    await assertSignedInAfterReset(userContext);
+  }
+  return userContext;
 }
 
 /** Creates a callable that passes `handler` its context and the parsed input. */
 export function createCallable<HandlerContext extends Context, Input, Output>(
-  getHandlerContext: (request: CallableRequest) => HandlerContext,
+  getHandlerContext: (request: CallableRequest) => HandlerContext | Promise<HandlerContext>,
   schemas: {input: z.ZodType<Input>; output: z.ZodType<Output>},
   handler: (context: HandlerContext, input: Input) => Promise<NoInfer<Output>>,
 ): CallableFunction<unknown, Promise<Output>> {
   return onCall(async request => {
-    const context = getHandlerContext(request);
+    const context = await getHandlerContext(request);
     const input = schemas.input.safeParse(request.data);
     if (!input.success) {
       throw createCallableError('invalid_input', z.prettifyError(input.error));

@@ -103,6 +103,7 @@ describe('settings/provider', () => {
 describe.each([
   'settings',
   'bills/bill-1/redemptions',
+  'accountResets',
   'assetTombstones',
   'requestReferences',
   'signInCodes',

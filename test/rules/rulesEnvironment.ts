@@ -44,5 +44,9 @@ export function setUpRulesEnvironment(name: string) {
     );
   }
 
-  return {clients, seedDocument};
+  function createOwnerClient(tokenClaims: object) {
+    return environment.authenticatedContext(OWNER_ID, tokenClaims).firestore();
+  }
+
+  return {clients, createOwnerClient, seedDocument};
 }

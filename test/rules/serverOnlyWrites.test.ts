@@ -20,6 +20,7 @@ describe.each([
   ['giftCards/card-1', {balance: 500}],
   ['articles/article-1', {title: 'Changed'}],
   ['settings/provider', {supportPhone: '+12175550199'}],
+  ['accountResets/user-1', {resetAtMs: 0}],
   ['assetTombstones/asset-1', {}],
   ['requestReferences/SR-24117', {requestId: 'request-1'}],
   ['signInCodes/code-1', {attemptCount: 0}],

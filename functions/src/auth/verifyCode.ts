@@ -2,6 +2,7 @@ import type {CallableInput, CallableOutput} from '@permea/domain';
 import type {UserRecord} from 'firebase-admin/auth';
 import type {Context} from '../context';
 import {createCallableError, ignoreErrorCode} from '../errors';
+import {recordAccountReset} from './accountResets';
 import {revokeSessions} from './sessions';
 import {consumeSignInCode} from './signInCodes';
 
@@ -17,6 +18,7 @@ async function resetUnverifiedAccount(context: Context, authUser: UserRecord): P
     providersToUnlink: providerData.map(provider => provider.providerId),
   });
   await revokeSessions(context, uid);
+  await recordAccountReset(context, uid);
   // Set emailVerified last, so that the next sign-in repeats an interrupted reset.
   // Unlinking the password provider can also clear the e-mail address.
   await context.auth.updateUser(uid, {email, emailVerified: true});

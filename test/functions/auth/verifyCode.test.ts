@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@permea/domain';
 import {storeSignInCode} from '../../../functions/src/auth/signInCodes';
 import {verifyCode} from '../../../functions/src/auth/verifyCode';
+import {createUserContext} from '../../../functions/src/callables';
 import {adminAuth} from '../../helpers/admin';
 import {createAuthUser, createTestUser, generateDocumentId, getUser} from '../../helpers/seed';
 import {createTestContext, setClock} from '../support/context';
@@ -95,6 +96,17 @@ it('accepts a code once when two instances verify it concurrently', async () => 
 });
 
 describe('for an unverified account', () => {
+  it('makes the callables refuse its earlier ID tokens', async () => {
+    const {id: uid} = await createAuthUser({email, emailVerified: false});
+
+    await verifyCode(context, {email, code});
+
+    const auth = {uid, token: {email_verified: false, auth_time: 1}};
+    await expect(createUserContext(context, {auth})).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+  });
+
   it('removes the password and verifies the address', async () => {
     const {id} = await createAuthUser({email, emailVerified: false});
 
