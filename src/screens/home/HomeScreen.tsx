@@ -55,6 +55,7 @@ export function HomeScreen() {
 type HomeContentProps = {hasAssets: boolean; openRequests: ServiceRequest[]};
 
 function HomeContent({hasAssets, openRequests}: HomeContentProps) {
+  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {startBooking} = useStartBooking();
   return (

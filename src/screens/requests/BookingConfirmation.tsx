@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/display/AppText';
 import {Icon} from '../../components/display/Icon';
-import {useIsReduceMotionEnabled} from '../../hooks/useAnimatedNumber';
+import {useIsReduceMotionEnabled} from '../../hooks/useIsReduceMotionEnabled';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 
