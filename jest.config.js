@@ -12,7 +12,11 @@ function createPhoneProject(platform, testPattern) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: '<rootDir>/test/setup/resolver.js',
-    setupFiles: ['<rootDir>/test/setup/nativeModuleMocks.js', '@shopify/flash-list/jestSetup'],
+    setupFiles: [
+      '<rootDir>/test/setup/firestoreTransport.js',
+      '<rootDir>/test/setup/nativeModuleMocks.js',
+      '@shopify/flash-list/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/testingLibrary.js'],
     testMatch: [`<rootDir>/test/app/${testPattern}`],
     transformIgnorePatterns: [

@@ -8,6 +8,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-
-// React Native implements this natively. Firestore sends its transactions through it.
-globalThis.XMLHttpRequest = require('xhr2');
