@@ -7,9 +7,8 @@ import {runWithBackend} from './stack/runWithBackend';
 runScript(async () => {
   // Fails now instead of after the Jest run.
   findChromium();
-  await runWithBackend(async ({signal}) => {
-    console.log(`The emulators and the SMTP server log to ${BACKEND_LOG_FILE}`);
-    await runCommand('jest', [], signal);
-    await runCommand('playwright', ['test'], signal);
-  });
+  console.log(`The emulators and the SMTP server log to ${BACKEND_LOG_FILE}`);
+  // Each runner gets new emulators, because Firestore's slows down with every client it has served.
+  await runWithBackend(({signal}) => runCommand('jest', [], signal));
+  await runWithBackend(({signal}) => runCommand('playwright', ['test'], signal));
 });

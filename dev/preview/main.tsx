@@ -1,5 +1,4 @@
 import {browserLocalPersistence} from 'firebase/auth';
-import {disableNetwork} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import type {Dependencies} from '../../src/platform/dependencies';
@@ -15,9 +14,6 @@ import {createPushClient} from './pushClient';
 import './preview.css';
 
 const firebase = createEmulatorClients(LOCAL_HOST, browserLocalPersistence);
-
-// The emulator otherwise keeps serving a closed page's listeners, which slows every later write.
-addEventListener('pagehide', () => disableNetwork(firebase.firestore));
 
 const dependencies: Dependencies = {
   firebase,

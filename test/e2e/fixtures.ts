@@ -64,11 +64,7 @@ export const test = baseTest.extend<{app: AppPage}>({
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
     await use(new AppPage(page, baseURL));
-    page.removeAllListeners('pageerror');
     await page.unrouteAll({behavior: 'ignoreErrors'});
-    // Leaving the page while online closes its Firestore listeners.
-    await page.context().setOffline(false);
-    await page.goto('about:blank');
     expect(pageErrors).toEqual([]);
   },
 });

@@ -11,10 +11,5 @@ globalThis.fetch = (request, options) => {
   return nodeFetch(request, options);
 };
 
-// Closing a channel starts a timer of this length, which would keep the Jest worker alive.
-const WEBCHANNEL_TIMEOUT_MS = 45_000;
-
-globalThis.setTimeout = (callback, delayMs, ...args) => {
-  const timer = nodeSetTimeout(callback, delayMs, ...args);
-  return delayMs === WEBCHANNEL_TIMEOUT_MS ? timer.unref() : timer;
-};
+// A closed channel leaves timers running, which would keep the Jest worker alive.
+globalThis.setTimeout = (...args) => nodeSetTimeout(...args).unref();

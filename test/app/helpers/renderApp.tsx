@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cleanup, render, screen} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
 import {signInWithEmailAndPassword, signOut} from 'firebase/auth';
-import {waitForPendingWrites} from 'firebase/firestore';
+import {doc, getDocFromServer, waitForPendingWrites} from 'firebase/firestore';
 import {App} from '../../../src/App';
 import {createFakeDevice} from '../../fakes/createFakeDevice';
 import {adminAuth} from '../../helpers/admin';
@@ -21,6 +21,9 @@ afterEach(async () => {
   cleanup();
   await resetNetwork();
   await waitForPendingWrites(firebase.firestore);
+  // The emulator keeps the listeners of a closed stream, which slows every later write.
+  // This read follows their removal on the stream, which signOut then closes.
+  await Promise.allSettled([getDocFromServer(doc(firebase.firestore, 'slots/missing'))]);
   await signOut(firebase.auth);
   await AsyncStorage.clear();
   device = createFakeDevice();
