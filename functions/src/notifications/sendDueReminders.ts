@@ -13,7 +13,7 @@ import {findRequestAssets} from '../firestore/requestAssets';
 import {deliverNotification} from './deliverNotification';
 import {FIRST_REMINDER_OFFSET_MS, formatReminder, getDueReminderId} from './reminders';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 500;
 // Each e-mail opens a connection, and SMTP servers limit the connections of one client.
 const MAX_CONCURRENT_DELIVERIES = 10;
 

@@ -155,14 +155,14 @@ it.each([
   expect(await getReminderTexts()).toEqual(expectedTexts);
 });
 
-it('pages through more than 100 requests with the same slotStart', async () => {
+it('pages through more than 500 requests with the same slotStart', async () => {
   const request = await seedVisit();
-  const copies = Array.from({length: 119}, () => ({...request, id: generateDocumentId()}));
+  const copies = Array.from({length: 509}, () => ({...request, id: generateDocumentId()}));
   await writeDocuments(adminFirestore, 'requests', copies);
 
   await runSchedule(WEDNESDAY_MS - DAY_MS);
 
-  expect(context.pushSender.messages).toHaveLength(120);
+  expect(context.pushSender.messages).toHaveLength(510);
 });
 
 it('logs a malformed request and continues', async () => {
