@@ -30,9 +30,9 @@ type Props = {
 export function NextAppointmentCard({openRequests}: Props) {
   const {t} = useTranslation();
   const nowMs = useNow();
-  const nextRequest = openRequests.find(
-    request => request.status === 'in_progress' || request.slotEnd > nowMs,
-  );
+  const nextRequest =
+    openRequests.find(request => request.slotEnd > nowMs) ??
+    openRequests.find(request => request.status === 'in_progress');
 
   if (nextRequest) {
     return <AppointmentCard request={nextRequest} />;
