@@ -27,6 +27,8 @@ function createPhoneProject(platform, testPattern) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each app test file leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createNodeProject('domain'),
     createNodeProject('rules'),
