@@ -39,6 +39,7 @@ export function ListCardSegment({children, isFirst, isLast}: ListCardSegmentProp
         styles.card,
         styles.listCard,
         {backgroundColor: colors.surface, borderWidth, borderColor},
+        {borderTopWidth: isFirst ? borderWidth : 0, borderBottomWidth: isLast ? borderWidth : 0},
         !isFirst && styles.joinedTop,
         !isLast && styles.joinedBottom,
       ]}
@@ -52,6 +53,6 @@ export function ListCardSegment({children, isFirst, isLast}: ListCardSegmentProp
 const styles = StyleSheet.create({
   card: {borderRadius: radius.card, padding: spacing.lg, gap: spacing.md},
   listCard: {paddingVertical: 0, gap: 0},
-  joinedTop: {borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0},
-  joinedBottom: {borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+  joinedTop: {borderTopLeftRadius: 0, borderTopRightRadius: 0},
+  joinedBottom: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
 });
