@@ -14,7 +14,7 @@ import {
 import {Timestamp} from 'firebase-admin/firestore';
 import Papa from 'papaparse';
 import type {UserContext} from '../context';
-import {parseDocument} from '../firestore/documents';
+import {parseDocuments} from '../firestore/documents';
 import {getProvider} from '../firestore/provider';
 import {getAssetNickname} from '../firestore/requestAssets';
 import {BILL_STATUS_LABELS, getBillDetails, getServiceLabel, type BillDetails} from './billDetails';
@@ -87,7 +87,7 @@ export async function getBillsCsv(
     .orderBy('issuedAt', 'desc')
     .get();
 
-  const bills = docs.flatMap(snapshot => parseDocument(context, billSchema, snapshot) ?? []);
+  const bills = parseDocuments(context, billSchema, docs);
   bills.forEach(bill => logTotalMismatch(context, bill));
   const billDetails = await getBillDetails(context, bills.toReversed());
   const billRows = billDetails.map(details => createRow(details, timeZone));

@@ -12,7 +12,8 @@ import type {UserContext} from '../context';
 import {getOwnedDocument} from '../firestore/documents';
 import {getProvider} from '../firestore/provider';
 import {findRequestAsset} from '../firestore/requestAssets';
-import {getMessages, localizeVisit} from '../i18n/localizeVisit';
+import {getMessages} from '../i18n/getMessages';
+import {localizeVisit} from '../i18n/localizeVisit';
 
 const EVENT_STATUSES: Partial<Record<RequestStatus, ICalEventStatus>> = {
   requested: ICalEventStatus.TENTATIVE,

@@ -20,6 +20,15 @@ export function parseDocument<Document>(
   return result.data;
 }
 
+/** Omits missing and malformed documents. */
+export function parseDocuments<Document>(
+  context: Context,
+  schema: z.ZodType<Document>,
+  snapshots: DocumentSnapshot[],
+): Document[] {
+  return snapshots.flatMap(snapshot => parseDocument(context, schema, snapshot) ?? []);
+}
+
 /** Throws the same `not_found` for another user's document as for a missing one. */
 export function parseOwnedDocument<Document extends {userId?: string}>(
   context: UserContext,
@@ -62,6 +71,16 @@ export async function findDocumentsById<Document extends {id: string}>(
     .filter(id => documentIdSchema.safeParse(id).success)
     .map(id => collection.doc(id));
   const snapshots = refs.length > 0 ? await context.firestore.getAll(...refs) : [];
-  const documents = snapshots.flatMap(snapshot => parseDocument(context, schema, snapshot) ?? []);
+  const documents = parseDocuments(context, schema, snapshots);
   return new Map(documents.map(document => [document.id, document]));
+}
+
+/** Unlike `findDocument`, accepts an `id` from a back-office field, which may be invalid. */
+export async function findDocumentById<Document extends {id: string}>(
+  context: Context,
+  schema: z.ZodType<Document>,
+  collectionPath: string,
+  id: string,
+): Promise<Document | undefined> {
+  return (await findDocumentsById(context, schema, collectionPath, [id])).get(id);
 }

@@ -7,11 +7,8 @@ import {
   type ServiceRequest,
 } from '@permea/domain';
 import {getAssetNickname} from '../firestore/requestAssets';
-import {en} from './en';
-import {hi} from './hi';
-import type {Messages, VisitText} from './Messages';
-
-const MESSAGES: Record<Language, Messages> = {en, hi};
+import {getMessages} from './getMessages';
+import type {VisitText} from './Messages';
 
 export type Visit = {
   request: ServiceRequest;
@@ -20,10 +17,6 @@ export type Visit = {
   timeZone: string;
   nowMs: number;
 };
-
-export function getMessages(language: Language = 'en'): Messages {
-  return MESSAGES[language];
-}
 
 export function localizeVisit({
   request,

@@ -1,5 +1,6 @@
 import type {Notification, StatusEvent} from '@permea/domain';
-import {getMessages, localizeVisit, type Visit} from '../i18n/localizeVisit';
+import {getMessages} from '../i18n/getMessages';
+import {localizeVisit, type Visit} from '../i18n/localizeVisit';
 
 export function formatStatusNotification(
   visit: Visit,

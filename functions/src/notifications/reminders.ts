@@ -1,5 +1,6 @@
 import {HOUR_MS, MINUTE_MS, type ServiceRequest} from '@permea/domain';
-import {getMessages, localizeVisit, type Visit} from '../i18n/localizeVisit';
+import {getMessages} from '../i18n/getMessages';
+import {localizeVisit, type Visit} from '../i18n/localizeVisit';
 
 export const FIRST_REMINDER_OFFSET_MS = 24 * HOUR_MS;
 const FINAL_REMINDER_OFFSET_MS = 2 * HOUR_MS;

@@ -5,17 +5,17 @@ import {
   userSchema,
   type ServiceRequest,
 } from '@permea/domain';
-import {Timestamp} from 'firebase-admin/firestore';
+import {Timestamp, type Query, type QuerySnapshot} from 'firebase-admin/firestore';
 import type {Context} from '../context';
-import {findDocumentsById, parseDocument} from '../firestore/documents';
+import {findDocumentsById, parseDocuments} from '../firestore/documents';
 import {getProvider} from '../firestore/provider';
 import {findRequestAssets} from '../firestore/requestAssets';
-import {deliverNotification} from './deliverNotification';
+import {deliverNotifications, type OutgoingNotification} from './deliverNotifications';
 import {FIRST_REMINDER_OFFSET_MS, formatReminder, getDueReminderId} from './reminders';
 
 const PAGE_SIZE = 500;
 // Each e-mail opens a connection, and SMTP servers limit the connections of one client.
-const MAX_CONCURRENT_DELIVERIES = 10;
+const BATCH_SIZE = 10;
 
 async function filterPendingRequests(
   context: Context,
@@ -27,11 +27,11 @@ async function filterPendingRequests(
   return requests.filter(request => !sentReminders.has(getDueReminderId(request, nowMs)));
 }
 
-async function sendReminders(
+async function createReminders(
   context: Context,
   requests: ServiceRequest[],
   nowMs: number,
-): Promise<void> {
+): Promise<OutgoingNotification[]> {
   const userIds = requests.map(request => request.userId);
   const [{timeZone}, users, assets] = await Promise.all([
     getProvider(context),
@@ -39,27 +39,28 @@ async function sendReminders(
     findRequestAssets(context, requests),
   ]);
 
-  async function sendReminder(request: ServiceRequest): Promise<void> {
+  return requests.flatMap(request => {
     const user = users.get(request.userId);
     if (!user) {
-      return;
+      return [];
     }
     const asset = assets.get(request.id);
-    try {
-      await deliverNotification(context, {
-        ...formatReminder({request, asset, language: user.language, timeZone, nowMs}),
-        id: getDueReminderId(request, nowMs),
-        kind: 'reminder',
-        user,
-        request,
-      });
-    } catch (error) {
-      context.logger.error(`Failed to create the reminder of requestId ${request.id}`, error);
-    }
-  }
+    return {
+      ...formatReminder({request, asset, language: user.language, timeZone, nowMs}),
+      id: getDueReminderId(request, nowMs),
+      kind: 'reminder',
+      user,
+      request,
+    };
+  });
+}
 
-  for (let index = 0; index < requests.length; index += MAX_CONCURRENT_DELIVERIES) {
-    await Promise.all(requests.slice(index, index + MAX_CONCURRENT_DELIVERIES).map(sendReminder));
+async function sendReminders(context: Context, reminders: OutgoingNotification[]): Promise<void> {
+  for (let index = 0; index < reminders.length; index += BATCH_SIZE) {
+    // The next run retries a reminder that has no record.
+    await deliverNotifications(context, reminders.slice(index, index + BATCH_SIZE)).catch(error =>
+      context.logger.error('Failed to write the record of a reminder', error),
+    );
   }
 }
 
@@ -74,12 +75,12 @@ export async function sendDueReminders(context: Context): Promise<void> {
     .orderBy('slotStart')
     .limit(PAGE_SIZE);
 
-  let page = await query.get();
-  while (!page.empty) {
-    const requests = page.docs.flatMap(
-      snapshot => parseDocument(context, serviceRequestSchema, snapshot) ?? [],
-    );
-    await sendReminders(context, await filterPendingRequests(context, requests, nowMs), nowMs);
-    page = await query.startAfter(page.docs.at(-1)).get();
+  let pageQuery: Query | undefined = query;
+  while (pageQuery) {
+    const {docs}: QuerySnapshot = await pageQuery.get();
+    const requests = parseDocuments(context, serviceRequestSchema, docs);
+    const pendingRequests = await filterPendingRequests(context, requests, nowMs);
+    await sendReminders(context, await createReminders(context, pendingRequests, nowMs));
+    pageQuery = docs.length === PAGE_SIZE ? query.startAfter(docs.at(-1)) : undefined;
   }
 }

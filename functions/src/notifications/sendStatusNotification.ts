@@ -2,7 +2,7 @@ import {userSchema, type Asset, type ServiceRequest, type StatusEvent} from '@pe
 import type {Context} from '../context';
 import {findDocumentsById} from '../firestore/documents';
 import {getProvider} from '../firestore/provider';
-import {deliverNotification} from './deliverNotification';
+import {deliverNotifications} from './deliverNotifications';
 import {formatStatusNotification} from './formatStatusNotification';
 
 type StatusChange = {request: ServiceRequest; asset: Asset | undefined; event: StatusEvent};
@@ -21,5 +21,5 @@ export async function sendStatusNotification(
   }
 
   const visit = {request, asset, language: user.language, timeZone, nowMs: context.getNowMs()};
-  await deliverNotification(context, {...formatStatusNotification(visit, event), user, request});
+  await deliverNotifications(context, [{...formatStatusNotification(visit, event), user, request}]);
 }

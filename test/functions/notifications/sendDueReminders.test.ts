@@ -1,12 +1,11 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@permea/domain';
-import {writeDocuments} from '../../../dev/seed/writeDocuments';
 import {cancelBooking} from '../../../functions/src/booking/cancelBooking';
 import {rescheduleBooking} from '../../../functions/src/booking/rescheduleBooking';
 import {sendDueReminders} from '../../../functions/src/notifications/sendDueReminders';
 import {adminFirestore} from '../../helpers/admin';
 import {
-  generateDocumentId,
   getSentNotifications,
+  seedCopies,
   seedProvider,
   seedRequest,
   seedSlot,
@@ -157,8 +156,7 @@ it.each([
 
 it('pages through more than 500 requests with the same slotStart', async () => {
   const request = await seedVisit();
-  const copies = Array.from({length: 509}, () => ({...request, id: generateDocumentId()}));
-  await writeDocuments(adminFirestore, 'requests', copies);
+  await seedCopies(`requests/${request.id}`, 509, () => ({}));
 
   await runSchedule(WEDNESDAY_MS - DAY_MS);
 
@@ -173,6 +171,19 @@ it('logs a malformed request and continues', async () => {
 
   expect(context.logger.error).toHaveBeenCalledWith(expect.stringContaining('requests/malformed'));
   expect(await getSentNotifications(context.userId)).toMatchObject([{requestId: request.id}]);
+});
+
+it('sends the next batch after one whose records cannot be written', async () => {
+  const request = await seedVisit();
+  await seedCopies(`requests/${request.id}`, 12, () => ({}));
+  jest.spyOn(context.firestore, 'bulkWriter').mockReturnValueOnce({
+    create: () => Promise.reject(new Error('Firestore is unavailable')),
+    close: () => Promise.resolve(),
+  });
+
+  await runSchedule(WEDNESDAY_MS - DAY_MS);
+
+  expect(context.pushSender.messages).toHaveLength(3);
 });
 
 it('sends the reminder of a request whose assetId is not a valid document id', async () => {

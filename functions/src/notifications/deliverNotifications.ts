@@ -1,14 +1,14 @@
 import type {Notification, ServiceRequest, User} from '@permea/domain';
-import {GrpcStatus, Timestamp} from 'firebase-admin/firestore';
+import {GrpcStatus, Timestamp, type BulkWriter} from 'firebase-admin/firestore';
 import {removePushToken} from '../account/pushTokens';
 import type {PushSender} from '../adapters/PushSender';
 import {findAuthUser} from '../auth/sessions';
 import type {Context} from '../context';
 import {ignoreErrorCode} from '../errors';
-import {getMessages} from '../i18n/localizeVisit';
+import {getMessages} from '../i18n/getMessages';
 
 /** `id` must be deterministic: its record is what prevents a second delivery. */
-type OutgoingNotification = Pick<
+export type OutgoingNotification = Pick<
   Notification,
   'id' | 'kind' | 'requestStatus' | 'title' | 'body'
 > & {
@@ -24,12 +24,13 @@ function isNotificationEnabled({user, kind}: OutgoingNotification): boolean {
 /** Returns false if the record already exists. */
 async function createRecord(
   context: Context,
+  writer: BulkWriter,
   notification: OutgoingNotification,
 ): Promise<boolean> {
   const {id, user, request, ...content} = notification;
   const writeResult = await ignoreErrorCode(
     GrpcStatus.ALREADY_EXISTS,
-    context.firestore.doc(`notifications/${id}`).create({
+    writer.create(context.firestore.doc(`notifications/${id}`), {
       ...content,
       userId: user.id,
       requestId: request.id,
@@ -69,15 +70,8 @@ async function sendEmail(
   });
 }
 
-/** Writes the record, then sends it by push or else by e-mail. A failed send is only logged. */
-export async function deliverNotification(
-  context: Context,
-  notification: OutgoingNotification,
-): Promise<void> {
-  if (!isNotificationEnabled(notification) || !(await createRecord(context, notification))) {
-    return;
-  }
-
+/** Sends by push, or else by e-mail. A failure is only logged. */
+async function sendMessage(context: Context, notification: OutgoingNotification): Promise<void> {
   const {pushSender} = context;
   const {pushTokens} = notification.user;
   const deliveries =
@@ -90,4 +84,20 @@ export async function deliverNotification(
       context.logger.error(`Failed to send notificationId ${notification.id}`, result.reason);
     }
   }
+}
+
+/** Writes the records in bulk, then sends each new one. Rejects if a record was not written. */
+export async function deliverNotifications(
+  context: Context,
+  notifications: OutgoingNotification[],
+): Promise<void> {
+  const writer = context.firestore.bulkWriter();
+  const deliveries = notifications.filter(isNotificationEnabled).map(async notification => {
+    if (await createRecord(context, writer, notification)) {
+      await sendMessage(context, notification);
+    }
+  });
+  // Every delivery settles before a rejection can end the function's invocation.
+  await Promise.allSettled([writer.close(), ...deliveries]);
+  await Promise.all(deliveries);
 }
