@@ -101,6 +101,14 @@ it('embeds glyphs for Devanagari and the rupee sign', async () => {
   expect([...pageText.normalize('NFD')]).toEqual(expect.arrayContaining([...'फ़िल्टर₹']));
 });
 
+it('keeps the text of a glyph that an earlier invoice used for other characters', async () => {
+  await createInvoiceFile({items: [createItem('ﬄ')]});
+
+  const [pageText] = await getPageTexts({items: [createItem('Baffle')]});
+
+  expect(pageText).toContain('Baffle');
+});
+
 it("rejects with not_found for another user's bill", async () => {
   await expectErrorCode(createInvoiceFile({userId: 'other-user'}), 'not_found');
 });

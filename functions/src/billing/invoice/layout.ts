@@ -1,3 +1,4 @@
+import {FONTS} from './fonts';
 import {normalizePdfText} from './normalizePdfText';
 
 export const COLORS = {
@@ -11,12 +12,6 @@ export const COLORS = {
   border: '#DCE6F2',
 };
 
-// Noto Sans covers Latin, Cyrillic, Greek, Devanagari and the rupee sign.
-export const FONT_PATHS = {
-  regular: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-};
-
 // A4, in points.
 export const PAGE_WIDTH = 595.28;
 export const PAGE_HEIGHT = 841.89;
@@ -24,7 +19,7 @@ export const MARGIN = 48;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 
 export type TextStyle = {
-  weight?: keyof typeof FONT_PATHS;
+  weight?: keyof typeof FONTS;
   size?: number;
   color?: string;
   align?: 'left' | 'center' | 'right';
@@ -35,7 +30,7 @@ function applyStyle(
   pdf: PDFKit.PDFDocument,
   {weight = 'regular', size = 9.5, color = COLORS.text}: TextStyle,
 ): PDFKit.PDFDocument {
-  return pdf.font(FONT_PATHS[weight]).fontSize(size).fillColor(color);
+  return pdf.font(FONTS[weight]).fontSize(size).fillColor(color);
 }
 
 /** Returns the height of the tallest cell after wrapping. */

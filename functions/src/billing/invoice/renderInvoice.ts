@@ -8,7 +8,6 @@ import {
   COLORS,
   CONTENT_WIDTH,
   drawCells,
-  FONT_PATHS,
   MARGIN,
   measureCells,
   PAGE_HEIGHT,
@@ -71,7 +70,6 @@ export function renderInvoice(content: InvoiceContent): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: [PAGE_WIDTH, PAGE_HEIGHT],
     margins: {top: MARGIN, left: MARGIN, right: MARGIN, bottom: FOOTER_HEIGHT},
-    font: FONT_PATHS.regular,
     bufferPages: true,
     info: {Title: `Invoice ${content.invoiceNumber}`, Author: content.providerName},
   });
