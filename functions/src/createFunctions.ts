@@ -15,6 +15,7 @@ import {applyGiftCard} from './billing/applyGiftCard';
 import {claimGiftCard} from './billing/claimGiftCard';
 import {getBillsCsv} from './billing/getBillsCsv';
 import {getInvoicePdf} from './billing/getInvoicePdf';
+import {handleNewBill} from './billing/prepareInvoice';
 import {refundVoidBill} from './billing/refundVoidBill';
 import {cancelBooking} from './booking/cancelBooking';
 import {createBooking} from './booking/createBooking';
@@ -72,6 +73,9 @@ function createTriggers(getContext: () => Context) {
     onStatusEventCreated: onDocumentCreated(
       {document: 'requests/{requestId}/statusEvents/{eventId}', retry: true},
       event => handleStatusEvent(getContext(), event.params),
+    ),
+    onBillCreated: onDocumentCreated({document: 'bills/{billId}', retry: true}, event =>
+      handleNewBill(getContext(), event.params),
     ),
     onBillUpdated: onDocumentUpdated({document: 'bills/{billId}', retry: true}, event =>
       refundVoidBill(getContext(), event.params),

@@ -105,6 +105,7 @@ describe.each([
   'bills/bill-1/redemptions',
   'accountResets',
   'assetTombstones',
+  'invoices',
   'requestReferences',
   'signInCodes',
   'rateLimits',

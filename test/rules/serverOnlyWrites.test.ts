@@ -22,6 +22,7 @@ describe.each([
   ['settings/provider', {supportPhone: '+12175550199'}],
   ['accountResets/user-1', {resetAtMs: 0}],
   ['assetTombstones/asset-1', {}],
+  ['invoices/bill-1', {parties: {}}],
   ['requestReferences/SR-24117', {requestId: 'request-1'}],
   ['signInCodes/code-1', {attemptCount: 0}],
   ['rateLimits/limit-1', {count: 0}],

@@ -5,7 +5,7 @@ import {
   type BillStatus,
   type ServiceRequest,
 } from '@permea/domain';
-import type {UserContext} from '../context';
+import type {Context} from '../context';
 import {findDocumentsById} from '../firestore/documents';
 import {findRequestAssets} from '../firestore/requestAssets';
 import {en} from '../i18n/en';
@@ -24,8 +24,8 @@ export function getServiceLabel({serviceType}: ServiceRequest): string {
   return label.charAt(0).toUpperCase() + label.slice(1);
 }
 
-/** Takes two round trips for any number of the caller's `bills`. */
-export async function getBillDetails(context: UserContext, bills: Bill[]): Promise<BillDetails[]> {
+/** Takes two round trips for any number of `bills`. */
+export async function getBillDetails(context: Context, bills: Bill[]): Promise<BillDetails[]> {
   const requestIds = bills.map(bill => bill.requestId);
   const requests = await findDocumentsById(context, serviceRequestSchema, 'requests', requestIds);
   const assets = await findRequestAssets(context, [...requests.values()]);
@@ -33,7 +33,7 @@ export async function getBillDetails(context: UserContext, bills: Bill[]): Promi
   return bills.map(bill => {
     const request = requests.get(bill.requestId);
     // An incorrect requestId must not disclose another user's address.
-    return request?.userId === context.userId
+    return request?.userId === bill.userId
       ? {bill, request, asset: assets.get(request.id)}
       : {bill};
   });

@@ -1,8 +1,9 @@
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import type {InvoiceContent, TextSection} from './createInvoiceContent';
+import type {InvoiceContent} from './createInvoiceContent';
 import {drawBreakdown} from './drawBreakdown';
 import {drawHeader} from './drawHeader';
+import type {TextSection} from './invoiceParties';
 import {
   breakPageIfNeeded,
   COLORS,
