@@ -1,4 +1,4 @@
-import type {AssetType, Bill} from '@permea/domain';
+import {isBillPayable, type AssetType, type Bill} from '@permea/domain';
 import {useMemo} from 'react';
 import {
   getBillQuery,
@@ -20,7 +20,8 @@ export function useBills(): PagedQueryResult<Bill> {
 
 export function useUnpaidBills(): QueryResult<Bill[]> {
   const {userId} = useSession();
-  return useCachedQuery(useMemo(() => getUnpaidBillsQuery(userId), [userId]));
+  const result = useCachedQuery(useMemo(() => getUnpaidBillsQuery(userId), [userId]));
+  return {...result, data: result.data?.filter(isBillPayable)};
 }
 
 /** Newest first, void ones included. Until the server answers, recent bills supply the data. */

@@ -166,3 +166,23 @@ it('parses a Firestore Timestamp to epoch milliseconds', () => {
 it('upper-cases a currency code', () => {
   expect(currencySchema.parse('inr')).toBe('INR');
 });
+
+it.each([
+  ['issued', 70, 'paid'],
+  ['issued', 69.99, 'issued'],
+  ['void', 70, 'void'],
+])(
+  'parses a bill of 70.00 with status %s and a discount of %d as %s',
+  (status, amount, expectedStatus) => {
+    const bill = {...BILL, status, discounts: [{label: 'Warranty', amount}]};
+
+    expect(billSchema.parse(bill).status).toBe(expectedStatus);
+  },
+);
+
+it.each([{items: null}, {taxRate: NaN}, {serviceCharge: 'ten'}])(
+  'reports a bill with %p as invalid without calculating its total',
+  fields => {
+    expect(billSchema.safeParse({...BILL, ...fields}).success).toBe(false);
+  },
+);

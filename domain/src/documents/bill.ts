@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {calculateBillTotals} from '../rules/billTotals';
 import {currencySchema, makeOptional, timestampSchema} from './fields';
 
 const lineItemSchema = z.object({
@@ -10,7 +11,7 @@ const lineItemSchema = z.object({
 });
 export type LineItem = z.infer<typeof lineItemSchema>;
 
-export const billSchema = z.object({
+const storedBillSchema = z.object({
   id: z.string(),
   requestId: z.string(),
   userId: z.string(),
@@ -29,5 +30,12 @@ export const billSchema = z.object({
   invoiceNumber: makeOptional(z.string()),
   issuedAt: timestampSchema,
 });
-export type Bill = z.infer<typeof billSchema>;
+export type Bill = z.infer<typeof storedBillSchema>;
 export type BillStatus = Bill['status'];
+
+/** An `issued` bill with nothing due, as for a visit under warranty, parses as `paid`. */
+export const billSchema = storedBillSchema.overwrite(bill =>
+  bill.status === 'issued' && calculateBillTotals(bill).total === 0
+    ? {...bill, status: 'paid' as const}
+    : bill,
+);
