@@ -1,8 +1,9 @@
-import {serviceRequestSchema, statusEventSchema} from '@permea/domain';
+import {isOpenStatus, serviceRequestSchema, statusEventSchema} from '@permea/domain';
 import type {Context} from '../context';
 import {findDocument} from '../firestore/documents';
 import {findRequestAsset} from '../firestore/requestAssets';
 import {sendStatusNotification} from '../notifications/sendStatusNotification';
+import {linkRemainingRequest} from './linkRequestToAsset';
 import {recordCompletedService} from './recordCompletedService';
 
 export async function handleStatusEvent(
@@ -20,6 +21,9 @@ export async function handleStatusEvent(
 
   if (asset && event.status === 'completed') {
     await recordCompletedService(context, request, event.at);
+  }
+  if (asset && !isOpenStatus(event.status)) {
+    await linkRemainingRequest(context, asset);
   }
   if (event.by === 'service_team') {
     await sendStatusNotification(context, {request, asset, event});

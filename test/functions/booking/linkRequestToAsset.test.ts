@@ -1,5 +1,13 @@
+import {handleStatusEvent} from '../../../functions/src/booking/handleStatusEvent';
 import {linkRequestToAsset} from '../../../functions/src/booking/linkRequestToAsset';
-import {getAsset, getRequest, seedAsset, seedRequest, updateDocument} from '../../helpers/seed';
+import {
+  getAsset,
+  getRequest,
+  seedAsset,
+  seedRequest,
+  seedStatusEvent,
+  updateDocument,
+} from '../../helpers/seed';
 import {createTestContext} from '../support/context';
 
 const context = createTestContext();
@@ -30,6 +38,17 @@ it('keeps latestRequestId for a request that has closed', async () => {
   await linkRequestToAsset(context, {requestId: request.id});
 
   expect(await getAsset(request.assetId)).toMatchObject({latestRequestId: 'other-request'});
+});
+
+it("links the asset's other open request when the linked one is cancelled", async () => {
+  const {id: openRequestId, userId, assetId} = await seedRequest({userId: context.userId});
+  const {id: requestId} = await seedRequest({userId, assetId});
+  await updateDocument(`requests/${requestId}`, {status: 'cancelled'});
+  const event = await seedStatusEvent({requestId, status: 'cancelled', by: 'customer'});
+
+  await handleStatusEvent(context, {requestId, eventId: event.id});
+
+  expect(await getAsset(assetId)).toMatchObject({latestRequestId: openRequestId});
 });
 
 it("copies the asset's nickname and type to the request", async () => {
