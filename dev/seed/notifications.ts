@@ -1,13 +1,11 @@
-import {
-  DAY_MS,
-  HOUR_MS,
-  type Notification,
-  type ServiceRequest,
-  type StatusEvent,
-} from '@permea/domain';
+import {DAY_MS, type Notification, type ServiceRequest, type StatusEvent} from '@permea/domain';
 import type {Visit} from '../../functions/src/i18n/localizeVisit';
 import {formatStatusNotification} from '../../functions/src/notifications/formatStatusNotification';
-import {formatReminder, getDueReminderId} from '../../functions/src/notifications/reminders';
+import {
+  FINAL_REMINDER_OFFSET_MS,
+  formatReminder,
+  getDueReminderId,
+} from '../../functions/src/notifications/reminders';
 import {PROVIDER} from './provider';
 import type {RequestHistory} from './requests';
 
@@ -23,7 +21,7 @@ function createStatusNotification(
   event: StatusEvent,
 ): Omit<Notification, 'read'> {
   return {
-    ...formatStatusNotification(createVisit(request, event.at), event),
+    ...formatStatusNotification(createVisit(request, event.at), event, {isSuperseded: false}),
     userId: request.userId,
     requestId: request.id,
     sentAt: event.at,
@@ -31,7 +29,7 @@ function createStatusNotification(
 }
 
 function createFinalReminder(request: ServiceRequest): Omit<Notification, 'read'> {
-  const sentAt = request.slotStart - 2 * HOUR_MS;
+  const sentAt = request.slotStart - FINAL_REMINDER_OFFSET_MS;
   return {
     ...formatReminder(createVisit(request, sentAt)),
     id: getDueReminderId(request, sentAt),

@@ -19,6 +19,7 @@ export type Messages = {
   tomorrow: string;
   statusTitles: Record<RequestStatus, string>;
   statusBodies: Record<RequestStatus, (visit: VisitText) => string>;
+  formatSupersededBody: (visit: VisitText) => string;
   finalReminderTitle: string;
   formatReminderTitle: (visit: VisitText) => string;
   formatReminderBody: (visit: VisitText) => string;

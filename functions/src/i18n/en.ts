@@ -29,6 +29,8 @@ export const en: Messages = {
       `${technician} finished work on ${asset}, booked for ${startTime}.`,
     cancelled: ({asset, startTime}) => `The visit for ${asset} on ${startTime} is cancelled.`,
   },
+  formatSupersededBody: ({asset}) =>
+    `This was for the previous time. The visit for ${asset} has since been rescheduled.`,
   finalReminderTitle: 'Visit in 2 hours',
   formatReminderTitle: ({day}) => `Visit ${day}`,
   formatReminderBody: ({asset, service, day, timeRange}) =>

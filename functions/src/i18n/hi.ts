@@ -30,6 +30,8 @@ export const hi: Messages = {
       `${technician} ने ${asset} पर काम पूरा कर दिया है। विज़िट का समय: ${startTime}।`,
     cancelled: ({asset, startTime}) => `${asset} की ${startTime} बजे की विज़िट रद्द हो गई है।`,
   },
+  formatSupersededBody: ({asset}) =>
+    `यह पिछले समय के लिए था। उसके बाद ${asset} की विज़िट का समय बदल गया है।`,
   finalReminderTitle: 'विज़िट 2 घंटे में है',
   formatReminderTitle: ({day}) => `आपकी विज़िट: ${day}`,
   formatReminderBody: ({asset, service, day, timeRange}) =>

@@ -3,7 +3,7 @@ import {getMessages} from '../i18n/getMessages';
 import {localizeVisit, type Visit} from '../i18n/localizeVisit';
 
 export const FIRST_REMINDER_OFFSET_MS = 24 * HOUR_MS;
-const FINAL_REMINDER_OFFSET_MS = 2 * HOUR_MS;
+export const FINAL_REMINDER_OFFSET_MS = 2 * HOUR_MS;
 
 // A final reminder that is delayed by more than this cannot say "in 2 hours".
 const MAX_FINAL_REMINDER_DELAY_MS = 10 * MINUTE_MS;

@@ -80,6 +80,21 @@ describe('the record', () => {
     ]);
   });
 
+  it('does not confirm the new time of a request that was rescheduled after the event', async () => {
+    const context = await createAccountContext();
+    const {id: requestId} = await seedRequest({userId: context.userId});
+    const event = await seedStatusEvent({requestId, status: 'confirmed'});
+    await seedStatusEvent({requestId, status: 'requested', by: 'customer', at: event.at + 1});
+
+    await handleStatusEvent(context, {requestId, eventId: event.id});
+
+    expect(await getSentNotifications(context.userId)).toMatchObject([
+      {
+        body: 'This was for the previous time. The visit for Kitchen RO has since been rescheduled.',
+      },
+    ]);
+  });
+
   it('is in Hindi when User.language is hi', async () => {
     const context = await createAccountContext({language: 'hi'});
 
