@@ -18,6 +18,7 @@ export * from './format/money';
 export * from './input/fields';
 export * from './input/forms';
 export * from './input/normalize';
+export * from './rules/billStatus';
 export * from './rules/billTotals';
 export * from './rules/calendarDates';
 export * from './rules/durations';

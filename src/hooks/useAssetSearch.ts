@@ -4,6 +4,13 @@ import {useTranslation} from 'react-i18next';
 import type {LocalAsset} from '../store/localAssets';
 import {joinDetails} from '../utils/text';
 
+const MAX_SHORT_LIST_LENGTH = 6;
+
+/** A long list does not fit on one screen, so a picker adds a search field to it. */
+export function isLongAssetList(assets: LocalAsset[]): boolean {
+  return assets.length > MAX_SHORT_LIST_LENGTH;
+}
+
 /** Ignores case, Latin accents, spaces and dashes, so that `nf1354` finds `NF-1354`. */
 function normalizeSearchText(text: string): string {
   return normalizeCode(text)

@@ -1,6 +1,4 @@
 import type {ServiceType} from '@permea/domain';
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
 import type {BookingOptions} from '../navigation/routes';
 import {
   hasTypedText,
@@ -12,7 +10,7 @@ import {
 } from '../store/bookingDraft';
 import {useAssets} from './useAssets';
 import {getStepsThrough, useBookingNavigation, type BookingStepName} from './useBookingNavigation';
-import {useCommittedRequestId} from './useCommittedRequestId';
+import {useCommittedDraftCleanup} from './useCommittedDraftCleanup';
 import {useOpenRequests} from './useRequests';
 
 type BookingEntryPoints = {
@@ -61,18 +59,6 @@ export function useOpenNewBooking(): (options: BookingOptions) => void {
       openSteps([isQuick ? 'BookingReview' : 'BookingService']);
     }
   };
-}
-
-/** A draft outlives its booking when the app closes before the server's response. */
-function useCommittedDraftCleanup(): void {
-  const committedRequestId = useCommittedRequestId();
-  useFocusEffect(
-    useCallback(() => {
-      if (committedRequestId !== undefined) {
-        removeBookingDraft();
-      }
-    }, [committedRequestId]),
-  );
 }
 
 /** A start resumes a draft of the same booking, and asks before it replaces one with typed text. */

@@ -32,10 +32,6 @@ export function getGiftCardErrorCode(
   return giftCard.currency === bill.currency ? undefined : 'currency_mismatch';
 }
 
-export function isBillPayable(bill: Bill): boolean {
-  return bill.status === 'issued' && calculateBillTotals(bill).total > 0;
-}
-
 export function calculateRedemptionAmount(giftCard: GiftCard, bill: Bill): number {
   return Math.min(giftCard.balance, calculateBillTotals(bill).total);
 }

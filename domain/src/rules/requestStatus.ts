@@ -1,4 +1,4 @@
-import type {RequestStatus} from '../documents/request';
+import type {RequestStatus, ServiceRequest} from '../documents/request';
 
 /** The statuses before work starts, in which a request can be rescheduled or cancelled. */
 export const MODIFIABLE_STATUSES: readonly RequestStatus[] = ['requested', 'confirmed', 'assigned'];
@@ -14,6 +14,11 @@ export function isOpenStatus(status: RequestStatus): boolean {
 
 export function isModifiableStatus(status: RequestStatus): boolean {
   return MODIFIABLE_STATUSES.includes(status);
+}
+
+/** Whether the request's slot ended before work started. */
+export function isVisitMissed({status, slotEnd}: ServiceRequest, nowMs: number): boolean {
+  return isModifiableStatus(status) && slotEnd <= nowMs;
 }
 
 export function isValidStatusTransition(

@@ -16,9 +16,9 @@ export function Card({children, style}: Props) {
 }
 
 /** A card of rows, with a divider between them. */
-export function ListCard({children, style}: Props) {
+export function ListCard({children}: Pick<Props, 'children'>) {
   return (
-    <Card style={[styles.listCard, style]}>
+    <Card style={styles.listCard}>
       {Children.toArray(children).flatMap((row, index) =>
         index === 0 ? [row] : [<Divider key={index} />, row],
       )}

@@ -1,9 +1,7 @@
-import {STATUS_SEQUENCE, type RequestStatus} from '@permea/domain';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../theme/colors';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
-import {REQUEST_STATUS_STYLES} from './RequestStatusChip';
 
 type Props = {stepCount: number; completedCount: number; color: ColorName; trackColor: ColorName};
 
@@ -22,19 +20,6 @@ export function StepBar({stepCount, completedCount, color, trackColor}: Props) {
         />
       ))}
     </View>
-  );
-}
-
-type RequestStepBarProps = {status: RequestStatus; isOnGradient?: boolean};
-
-export function RequestStepBar({status, isOnGradient = false}: RequestStepBarProps) {
-  return (
-    <StepBar
-      stepCount={STATUS_SEQUENCE.length}
-      completedCount={STATUS_SEQUENCE.indexOf(status) + 1}
-      color={isOnGradient ? 'onGradientAccent' : REQUEST_STATUS_STYLES[status].variant}
-      trackColor={isOnGradient ? 'onGradientContainer' : 'border'}
-    />
   );
 }
 

@@ -14,17 +14,17 @@ import {upsertChannel} from './notificationChannel';
 const pushDataSchema = z.object({notificationId: z.string(), requestId: z.string().optional()});
 
 // On Android, Notifee parses text as HTML, and messages contain user input such as a nickname.
-function escapeText(text: string): string {
+function escapeAndroidMarkup(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
 async function displayNotification(message: PushMessage): Promise<void> {
   const {notificationId, requestId} = message.data;
-  const body = escapeText(message.body);
+  const body = escapeAndroidMarkup(message.body);
   await notifee.displayNotification({
     // A message that is delivered twice replaces its earlier notification.
     id: notificationId,
-    title: escapeText(message.title),
+    title: escapeAndroidMarkup(message.title),
     body,
     // Notifee rejects undefined values.
     data: requestId === undefined ? {notificationId} : {notificationId, requestId},

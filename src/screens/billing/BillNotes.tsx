@@ -1,7 +1,8 @@
 import type {Bill, ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
+import {AssetTile} from '../../components/display/AssetTile';
 import {ListCard} from '../../components/display/Card';
-import {AssetTile, IconTile} from '../../components/display/IconTile';
+import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useDateFormatter} from '../../hooks/useDateFormatter';

@@ -1,7 +1,7 @@
 import {AppText} from '../../components/display/AppText';
 import {AssetCaption} from '../../components/display/AssetCaption';
 import {AssetStatusChip} from '../../components/display/AssetStatusChip';
-import {AssetTile} from '../../components/display/IconTile';
+import {AssetTile} from '../../components/display/AssetTile';
 import {SplitRow} from '../../components/layout/SplitRow';
 import {selectBookingAsset} from '../../store/bookingDraft';
 import type {LocalAsset} from '../../store/localAssets';

@@ -8,14 +8,11 @@ import {SearchField} from '../../components/forms/SearchField';
 import {CardSeparator, ScreenList} from '../../components/layout/ScreenList';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useAssetSearch} from '../../hooks/useAssetSearch';
+import {isLongAssetList, useAssetSearch} from '../../hooks/useAssetSearch';
 import type {LocalAsset} from '../../store/localAssets';
 import {spacing} from '../../theme/metrics';
 import {AssetOption} from './AssetOption';
 import {StepHeading} from './StepHeading';
-
-/** A longer list does not fit on one screen. */
-export const MAX_SHORT_LIST_LENGTH = 6;
 
 type Props = {assets: LocalAsset[]; selectedAssetId: string | undefined};
 
@@ -24,7 +21,7 @@ export function AssetPicker({assets, selectedAssetId}: Props) {
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
   const matchingAssets = useAssetSearch(assets, searchText);
-  const hasSearch = assets.length > MAX_SHORT_LIST_LENGTH || searchText !== '';
+  const hasSearch = isLongAssetList(assets) || searchText !== '';
 
   function openAssetForm(): void {
     // A search could hide the new asset.

@@ -3,9 +3,10 @@ import {ActionHint} from '../../components/feedback/ActionHint';
 import {QueryView} from '../../components/feedback/QueryView';
 import {CardsSkeleton} from '../../components/feedback/Skeleton';
 import {useAssets} from '../../hooks/useAssets';
+import {isLongAssetList} from '../../hooks/useAssetSearch';
 import {AssetNotice} from './AssetNotice';
 import {ASSET_OPTION_TILE_SIZE} from './AssetOption';
-import {AssetPicker, MAX_SHORT_LIST_LENGTH} from './AssetPicker';
+import {AssetPicker} from './AssetPicker';
 import {BookingStep} from './BookingStep';
 import {StepFooter} from './StepFooter';
 import {useBooking} from './useBooking';
@@ -14,7 +15,7 @@ import {useOpenNextStep} from './useOpenNextStep';
 export function BookingAssetScreen() {
   const {t} = useTranslation();
   const assetsQuery = useAssets();
-  const isLongList = (assetsQuery.data?.length ?? 0) > MAX_SHORT_LIST_LENGTH;
+  const isLongList = isLongAssetList(assetsQuery.data ?? []);
   const {asset, conflictingRequest} = useBooking();
   const openNextStep = useOpenNextStep('BookingService');
 

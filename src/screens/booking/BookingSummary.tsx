@@ -2,15 +2,16 @@ import {formatLocality, normalizePhone} from '@permea/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextButton} from '../../components/controls/TextButton';
+import {AssetTile} from '../../components/display/AssetTile';
 import {ListCard} from '../../components/display/Card';
-import {AssetTile, IconTile} from '../../components/display/IconTile';
+import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {BookingStepName} from '../../hooks/useBookingNavigation';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {hideToast} from '../../utils/showToast';
 import {joinDetails} from '../../utils/text';
-import {SERVICE_ICONS} from './serviceIcons';
+import {SERVICE_TYPE_ICONS} from './serviceTypeIcons';
 import {useBooking} from './useBooking';
 
 type Props = {isSubmitting: boolean};
@@ -50,7 +51,7 @@ export function BookingSummary({isSubmitting}: Props) {
         trailing={renderChangeButton('BookingAsset')}
       />
       <ListRow
-        leading={<IconTile icon={SERVICE_ICONS[draft.serviceType]} />}
+        leading={<IconTile icon={SERVICE_TYPE_ICONS[draft.serviceType]} />}
         title={t(`common.serviceTypes.${draft.serviceType}`)}
         subtitle={draft.description?.trim()}
         maxSubtitleLineCount={4}

@@ -1,8 +1,8 @@
 import {isModifiableStatus, type ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
+import {AssetTile} from '../../components/display/AssetTile';
 import {ListCard} from '../../components/display/Card';
-import {AssetTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {ActionHint} from '../../components/feedback/ActionHint';
 import {EmptyView} from '../../components/feedback/EmptyView';

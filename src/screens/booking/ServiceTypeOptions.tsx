@@ -5,7 +5,7 @@ import {AppText} from '../../components/display/AppText';
 import {IconTile} from '../../components/display/IconTile';
 import {spacing} from '../../theme/metrics';
 import {OptionCard} from './OptionCard';
-import {SERVICE_ICONS} from './serviceIcons';
+import {SERVICE_TYPE_ICONS} from './serviceTypeIcons';
 
 type Props = {selectedType: ServiceType | undefined; onSelect: (serviceType: ServiceType) => void};
 
@@ -19,7 +19,7 @@ export function ServiceTypeOptions({selectedType, onSelect}: Props) {
         return (
           <OptionCard
             key={serviceType}
-            leading={<IconTile icon={SERVICE_ICONS[serviceType]} size={40} fill={fill} />}
+            leading={<IconTile icon={SERVICE_TYPE_ICONS[serviceType]} size={40} fill={fill} />}
             isSelected={isSelected}
             onPress={() => onSelect(serviceType)}
           >

@@ -13,7 +13,7 @@ import {AppText} from '../../components/display/AppText';
 import {GradientCard} from '../../components/display/GradientCard';
 import {Icon} from '../../components/display/Icon';
 import {REQUEST_STATUS_STYLES} from '../../components/display/RequestStatusChip';
-import {RequestStepBar} from '../../components/display/StepBar';
+import {RequestStepBar} from '../../components/display/RequestStepBar';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useNow, useToday} from '../../hooks/useClock';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -67,7 +67,7 @@ function AppointmentCard({request}: {request: ServiceRequest}) {
   const {formatDate, formatTimeRange} = useDateFormatter();
   const asset = useRequestAsset(request);
   const caption = useAppointmentCaption(request);
-  const technician = request.technicianName ?? t('home.appointment.unnamedTechnician');
+  const technician = request.technicianName ?? t('common.unnamedTechnician');
 
   return (
     <Touchable onPress={() => navigation.navigate('RequestDetail', {requestId: request.id})}>
@@ -90,7 +90,7 @@ function AppointmentCard({request}: {request: ServiceRequest}) {
         <View style={styles.statusRow}>
           <Icon name={REQUEST_STATUS_STYLES[request.status].icon} size={20} color="onGradient" />
           <AppText color="onGradient" style={styles.text}>
-            {t(`home.appointment.statuses.${request.status}`, {technician})}
+            {t(`common.statusSummaries.${request.status}`, {technician})}
           </AppText>
           <Icon name="chevron-right" size={20} color="onGradient" />
         </View>

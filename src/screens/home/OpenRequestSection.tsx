@@ -1,8 +1,8 @@
 import type {ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {TextButton} from '../../components/controls/TextButton';
+import {AssetTile} from '../../components/display/AssetTile';
 import {ListCard} from '../../components/display/Card';
-import {AssetTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {RequestStatusChip} from '../../components/display/RequestStatusChip';
 import {SectionHeader} from '../../components/display/SectionHeader';

@@ -5,15 +5,15 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {RadioIndicator} from '../../components/controls/RadioGroup';
 import {Touchable} from '../../components/controls/Touchable';
 import {AppText} from '../../components/display/AppText';
-import {AssetTile, IconTile} from '../../components/display/IconTile';
+import {AssetTile} from '../../components/display/AssetTile';
+import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {SearchField} from '../../components/forms/SearchField';
-import {useAssetSearch} from '../../hooks/useAssetSearch';
+import {isLongAssetList, useAssetSearch} from '../../hooks/useAssetSearch';
 import type {LocalAsset} from '../../store/localAssets';
 import {spacing} from '../../theme/metrics';
 import {joinDetails} from '../../utils/text';
 
-const MIN_SEARCHABLE_ASSET_COUNT = 8;
 const LIST_HEIGHT_RATIO = 0.5;
 
 type SelectionProps = {
@@ -25,7 +25,7 @@ type Props = SelectionProps & {assets: LocalAsset[]};
 
 export function AssetFilterOptions({assets, ...selectionProps}: Props) {
   const {t} = useTranslation();
-  if (assets.length >= MIN_SEARCHABLE_ASSET_COUNT) {
+  if (isLongAssetList(assets)) {
     return <SearchableOptions assets={assets} {...selectionProps} />;
   }
   return (

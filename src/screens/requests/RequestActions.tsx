@@ -1,4 +1,9 @@
-import {isModifiableStatus, isOpenStatus, type ServiceRequest} from '@permea/domain';
+import {
+  findCurrentBill,
+  isModifiableStatus,
+  isOpenStatus,
+  type ServiceRequest,
+} from '@permea/domain';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/controls/Button';
@@ -12,7 +17,6 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAssetOpenRequest, useRequestAsset} from '../../hooks/useRequests';
 import {useStartBooking} from '../../hooks/useStartBooking';
 import {CancelRequestSheet} from './CancelRequestSheet';
-import {findCurrentBill} from './findCurrentBill';
 
 type Props = {request: ServiceRequest};
 

@@ -6,7 +6,7 @@ import {Avatar} from '../../components/display/Avatar';
 import {GradientCard} from '../../components/display/GradientCard';
 import {IconLabel} from '../../components/display/IconLabel';
 import {REQUEST_STATUS_STYLES} from '../../components/display/RequestStatusChip';
-import {RequestStepBar} from '../../components/display/StepBar';
+import {RequestStepBar} from '../../components/display/RequestStepBar';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme/metrics';
 import {AddToCalendarButton} from './AddToCalendarButton';
@@ -64,7 +64,7 @@ function TechnicianRow({technicianName}: {technicianName: string}) {
 function StatusLabel({request}: Props) {
   const {t} = useTranslation();
   const isVisitMissed = useIsVisitMissed(request);
-  const technician = t('home.appointment.unnamedTechnician');
+  const technician = t('common.unnamedTechnician');
   return isVisitMissed ? (
     <IconLabel
       icon="clock-alert-outline"
@@ -75,7 +75,7 @@ function StatusLabel({request}: Props) {
     <IconLabel
       icon={REQUEST_STATUS_STYLES[request.status].icon}
       color="onGradient"
-      text={t(`home.appointment.statuses.${request.status}`, {technician})}
+      text={t(`common.statusSummaries.${request.status}`, {technician})}
     />
   );
 }

@@ -1,8 +1,9 @@
 import {formatLocality, type ServiceRequest} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
+import {AssetTile} from '../../components/display/AssetTile';
 import {ListCard} from '../../components/display/Card';
 import {Chip} from '../../components/display/Chip';
-import {AssetTile, IconTile} from '../../components/display/IconTile';
+import {IconTile} from '../../components/display/IconTile';
 import {ListRow} from '../../components/display/ListRow';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useRequestAsset} from '../../hooks/useRequests';

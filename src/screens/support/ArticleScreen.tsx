@@ -1,7 +1,7 @@
 import type {ArticleSection, ServiceType} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {BookServiceButton} from '../../components/controls/BookServiceButton';
-import {AssetTile} from '../../components/display/IconTile';
+import {AssetTile} from '../../components/display/AssetTile';
 import {QueryView} from '../../components/feedback/QueryView';
 import {BlockSkeleton, ListCardSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';

@@ -91,4 +91,13 @@ export const common = {
     completed: 'Completed',
     cancelled: 'Cancelled',
   },
+  unnamedTechnician: 'your technician',
+  statusSummaries: {
+    requested: 'Awaiting confirmation',
+    confirmed: 'Your visit is confirmed',
+    assigned: 'Assigned to {{technician}}',
+    in_progress: 'Work started by {{technician}}',
+    completed: 'The work is done',
+    cancelled: 'This visit is cancelled',
+  },
 };

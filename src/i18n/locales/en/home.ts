@@ -9,15 +9,6 @@ export const home = {
   appointment: {
     next: 'Next appointment',
     now: 'Happening now',
-    unnamedTechnician: 'your technician',
-    statuses: {
-      requested: 'Awaiting confirmation',
-      confirmed: 'Your visit is confirmed',
-      assigned: 'Assigned to {{technician}}',
-      in_progress: 'Work started by {{technician}}',
-      completed: 'The work is done',
-      cancelled: 'This visit is cancelled',
-    },
   },
   noAppointment: {
     title: 'No visit coming up',

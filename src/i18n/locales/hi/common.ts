@@ -93,4 +93,13 @@ export const common: typeof en.common = {
     completed: 'पूरा हुआ',
     cancelled: 'रद्द',
   },
+  unnamedTechnician: 'आपके तकनीशियन',
+  statusSummaries: {
+    requested: 'पुष्टि का इंतज़ार',
+    confirmed: 'आपकी विज़िट पक्की है',
+    assigned: '{{technician}} आएँगे',
+    in_progress: '{{technician}} ने काम शुरू कर दिया है',
+    completed: 'काम पूरा हो गया',
+    cancelled: 'यह विज़िट रद्द है',
+  },
 };

@@ -11,15 +11,6 @@ export const home: typeof en.home = {
   appointment: {
     next: 'अगली विज़िट',
     now: 'अभी जारी',
-    unnamedTechnician: 'आपके तकनीशियन',
-    statuses: {
-      requested: 'पुष्टि का इंतज़ार',
-      confirmed: 'आपकी विज़िट पक्की है',
-      assigned: '{{technician}} आएँगे',
-      in_progress: '{{technician}} ने काम शुरू कर दिया है',
-      completed: 'काम पूरा हो गया',
-      cancelled: 'यह विज़िट रद्द है',
-    },
   },
   noAppointment: {
     title: 'कोई विज़िट तय नहीं',

@@ -1,7 +1,7 @@
 import type {ServiceType} from '@permea/domain';
 import type {IconName} from '../../components/display/Icon';
 
-export const SERVICE_ICONS: Record<ServiceType, IconName> = {
+export const SERVICE_TYPE_ICONS: Record<ServiceType, IconName> = {
   installation: 'package-variant-closed-plus',
   maintenance: 'calendar-sync-outline',
   repair: 'wrench-outline',
