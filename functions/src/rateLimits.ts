@@ -26,6 +26,7 @@ export function consumeRateLimits(context: Context, limits: RateLimit[]): Promis
 
       limits.forEach((limit, index) => {
         const counter = parseDocument(context, counterSchema, snapshots[index]);
+        // A counter that has expired, or been released to 0, starts a new window.
         const {count, expiresAt} =
           counter && counter.count > 0 && nowMs < counter.expiresAt
             ? counter

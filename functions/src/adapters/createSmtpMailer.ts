@@ -1,7 +1,7 @@
 import {createTransport} from 'nodemailer';
 import type {Mailer} from './Mailer';
 
-// Less than the app's 20-second callable timeout, so that requestCode can report mail_failed.
+// Per phase, so that a silent server fails requestCode before the app's 20-second timeout.
 const SMTP_TIMEOUT_MS = 8_000;
 
 type SmtpOptions = {

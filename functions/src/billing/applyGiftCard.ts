@@ -15,7 +15,7 @@ import {Timestamp} from 'firebase-admin/firestore';
 import type {UserContext} from '../context';
 import {createCallableError} from '../errors';
 import {parseDocument, parseOwnedDocument} from '../firestore/documents';
-import {getProviderDate} from '../firestore/provider';
+import {getProviderToday} from '../firestore/provider';
 import {runExclusive} from '../firestore/runExclusive';
 import {logTotalMismatch} from './logTotalMismatch';
 import {redemptionSchema} from './redemptionSchema';
@@ -48,7 +48,7 @@ export async function applyGiftCard(
   const billRef = context.firestore.doc(`bills/${billId}`);
   const giftCardRef = context.firestore.doc(`giftCards/${giftCardId}`);
   const redemptionRef = billRef.collection('redemptions').doc(redemptionId);
-  const today = await getProviderDate(context);
+  const today = await getProviderToday(context);
 
   return runExclusive(context, [billRef, giftCardRef], () =>
     context.firestore.runTransaction(async transaction => {

@@ -9,7 +9,7 @@ import {
 import type {UserContext} from '../context';
 import {createCallableError} from '../errors';
 import {parseDocument} from '../firestore/documents';
-import {getProviderDate} from '../firestore/provider';
+import {getProviderToday} from '../firestore/provider';
 import {consumeRateLimits, releaseRateLimits} from '../rateLimits';
 
 const FAILED_CLAIM_LIMIT = {name: 'failedClaims', maxCount: 10, windowMs: HOUR_MS};
@@ -34,7 +34,7 @@ export async function claimGiftCard(
   await consumeRateLimits(context, limits);
 
   const [today, matches] = await Promise.all([
-    getProviderDate(context),
+    getProviderToday(context),
     firestore.collection('giftCards').where('code', '==', code).limit(1).get(),
   ]);
   const giftCardRef = matches.docs[0]?.ref;

@@ -11,7 +11,7 @@ import type {UserContext} from '../context';
 import {createCallableError} from '../errors';
 import {parseOwnedDocument} from '../firestore/documents';
 import {runExclusive} from '../firestore/runExclusive';
-import {findUnusedReservationRef, generateReservationRef} from './references';
+import {findUnusedReferenceDocument, generateReferenceDocument} from './references';
 import {appendCustomerEvent} from './requests';
 import {getRequestSlotFields, parseBookableSlot, reserveSlot} from './slots';
 
@@ -46,7 +46,7 @@ async function writeBooking(
   const {requestId, slotId, ...requestFields} = input;
   const requestRef = firestore.doc(`requests/${requestId}`);
   const assetRef = firestore.doc(`assets/${input.assetId}`);
-  const candidateRef = generateReservationRef(context);
+  const candidateRef = generateReferenceDocument(context);
   const [requestSnapshot, assetSnapshot, slotSnapshot, candidateSnapshot] =
     await transaction.getAll(requestRef, assetRef, firestore.doc(`slots/${slotId}`), candidateRef);
   if (requestSnapshot?.exists) {
@@ -56,7 +56,7 @@ async function writeBooking(
   const asset = parseOwnedDocument(context, assetSchema, assetSnapshot);
   const slot = parseBookableSlot(context, slotSnapshot);
   await assertNoOpenRequest(context, transaction, asset);
-  const reservationRef = await findUnusedReservationRef(
+  const referenceDocument = await findUnusedReferenceDocument(
     context,
     transaction,
     candidateRef,
@@ -67,7 +67,7 @@ async function writeBooking(
   transaction.create(requestRef, {
     ...requestFields,
     ...getRequestSlotFields(slot),
-    reference: reservationRef.id,
+    reference: referenceDocument.id,
     userId,
     assetNickname: asset.nickname,
     assetType: asset.type,
@@ -75,11 +75,11 @@ async function writeBooking(
     createdAt: now,
     updatedAt: now,
   });
-  transaction.create(reservationRef, {requestId});
+  transaction.create(referenceDocument, {requestId});
   transaction.update(assetRef, {latestRequestId: requestId});
   reserveSlot(context, transaction, slot);
   appendCustomerEvent(context, transaction, {requestId, status: 'requested'});
-  return {reference: reservationRef.id};
+  return {reference: referenceDocument.id};
 }
 
 export function createBooking(context: UserContext, input: BookingInput): Promise<BookingOutput> {

@@ -6,7 +6,7 @@ const REFERENCE_PREFIX = 'SR-';
 const MIN_DIGIT_COUNT = 5;
 
 /** The id of the returned document is a random request reference, such as SR-24117. */
-export function generateReservationRef(
+export function generateReferenceDocument(
   {firestore}: Context,
   digitCount = MIN_DIGIT_COUNT,
 ): DocumentReference {
@@ -15,7 +15,7 @@ export function generateReservationRef(
 }
 
 /** Returns `candidateRef` if it is unused, else retries with one more digit per collision. */
-export async function findUnusedReservationRef(
+export async function findUnusedReferenceDocument(
   context: Context,
   transaction: Transaction,
   candidateRef: DocumentReference,
@@ -25,6 +25,6 @@ export async function findUnusedReservationRef(
     return candidateRef;
   }
   const digitCount = candidateRef.id.length - REFERENCE_PREFIX.length;
-  const nextRef = generateReservationRef(context, digitCount + 1);
-  return findUnusedReservationRef(context, transaction, nextRef, await transaction.get(nextRef));
+  const nextRef = generateReferenceDocument(context, digitCount + 1);
+  return findUnusedReferenceDocument(context, transaction, nextRef, await transaction.get(nextRef));
 }

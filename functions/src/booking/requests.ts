@@ -23,13 +23,14 @@ type RequestUpdate = (
 /** Runs `update` in a transaction that has read the caller's request and its current slot. */
 export async function runRequestTransaction(
   context: UserContext,
-  {requestId, slotId}: {requestId: string; slotId?: string},
+  {requestId, newSlotId}: {requestId: string; newSlotId?: string},
   update: RequestUpdate,
 ): Promise<void> {
   const {firestore} = context;
   const requestRef = firestore.doc(`requests/${requestId}`);
+  // This read only finds the lock keys. The transaction reads the request again.
   const initialRequest = await getOwnedDocument(context, serviceRequestSchema, requestRef.path);
-  const slotRefs = [initialRequest.slotId, slotId]
+  const slotRefs = [initialRequest.slotId, newSlotId]
     .filter(Boolean)
     .map(id => firestore.doc(`slots/${id}`));
 

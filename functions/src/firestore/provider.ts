@@ -11,7 +11,7 @@ export async function getProvider(context: Context): Promise<Provider> {
 }
 
 /** Returns the current `YYYY-MM-DD` date in the provider's time zone. */
-export async function getProviderDate(context: Context): Promise<string> {
+export async function getProviderToday(context: Context): Promise<string> {
   const {timeZone} = await getProvider(context);
   return getCalendarDate(context.getNowMs(), timeZone);
 }

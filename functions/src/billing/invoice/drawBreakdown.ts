@@ -12,14 +12,16 @@ import {
 } from './layout';
 
 const ROW_PADDING = 6;
+const TEXT_INSET = 10;
+const TEXT_RIGHT = PAGE_WIDTH - MARGIN - TEXT_INSET;
 const SUMMARY_X = 300;
 const SUMMARY_HEIGHT = 120;
 
 const COLUMNS: Cell[] = [
-  {text: 'Description', x: 58, width: 245},
-  {text: 'Qty', x: 308, width: 44, align: 'right'},
-  {text: 'Unit price', x: 357, width: 85, align: 'right'},
-  {text: 'Amount', x: 447, width: 90, align: 'right'},
+  {text: 'Description', x: MARGIN + TEXT_INSET, width: 245},
+  {text: 'Qty', x: TEXT_RIGHT - 229, width: 44, align: 'right'},
+  {text: 'Unit price', x: TEXT_RIGHT - 180, width: 85, align: 'right'},
+  {text: 'Amount', x: TEXT_RIGHT - 90, width: 90, align: 'right'},
 ];
 
 function measureRow(pdf: PDFKit.PDFDocument, cells: Cell[]): number {
@@ -55,8 +57,8 @@ function drawTable(pdf: PDFKit.PDFDocument, rows: string[][]): void {
 
 function createSummaryCells({label, amount}: AmountRow, style?: TextStyle): Cell[] {
   return [
-    {...style, text: label, x: SUMMARY_X + 10, width: 95},
-    {...style, text: amount, x: 407, width: 130, align: 'right'},
+    {...style, text: label, x: SUMMARY_X + TEXT_INSET, width: 95},
+    {...style, text: amount, x: TEXT_RIGHT - 130, width: 130, align: 'right'},
   ];
 }
 
