@@ -3,7 +3,7 @@ import {PROVIDER} from './dev/seed/provider';
 import {LOCAL_HOST, PORTS} from './dev/settings';
 import {findChromium} from './dev/stack/findChromium';
 
-const port = Number(process.env.TEST_PREVIEW_PORT ?? PORTS.testPreview);
+const port = PORTS.testPreview;
 const baseURL = `http://${LOCAL_HOST}:${port}`;
 
 export default defineConfig({

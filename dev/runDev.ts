@@ -64,5 +64,5 @@ runScript(async () => {
   await assertPortsAvailable({metro: PORTS.metro, preview: PORTS.preview});
   const buildContext = await esbuild.context(DEV_FUNCTIONS_BUILD_OPTIONS);
   await buildContext.watch();
-  await runWithBackend(serveApp, {logStream: process.stdout});
+  await runWithBackend(process.stdout, serveApp);
 });

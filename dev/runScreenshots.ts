@@ -1,9 +1,9 @@
 import {runCommand} from './stack/runCommand';
 import {runScript} from './stack/runScript';
-import {runWithBackend} from './stack/runWithBackend';
+import {openLogFile, runWithBackend} from './stack/runWithBackend';
 
 runScript(() =>
-  runWithBackend(({signal}) =>
+  runWithBackend(openLogFile('screenshots'), ({signal}) =>
     runCommand(
       'playwright',
       ['test', '--config', 'test/screenshots', ...process.argv.slice(2)],

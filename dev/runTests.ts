@@ -1,14 +1,16 @@
 import {findChromium} from './stack/findChromium';
-import {BACKEND_LOG_FILE} from './stack/paths';
+import {LOG_DIRECTORY} from './stack/paths';
 import {runCommand} from './stack/runCommand';
 import {runScript} from './stack/runScript';
-import {runWithBackend} from './stack/runWithBackend';
+import {openLogFile, runWithBackend} from './stack/runWithBackend';
 
 runScript(async () => {
   // Fails now instead of after the Jest run.
   findChromium();
-  console.log(`The emulators and the SMTP server log to ${BACKEND_LOG_FILE}`);
+  console.log(`The emulators and the SMTP server log to ${LOG_DIRECTORY}`);
   // Each runner gets new emulators, because Firestore's slows down with every client it has served.
-  await runWithBackend(({signal}) => runCommand('jest', [], signal));
-  await runWithBackend(({signal}) => runCommand('playwright', ['test'], signal));
+  await runWithBackend(openLogFile('jest'), ({signal}) => runCommand('jest', [], signal));
+  await runWithBackend(openLogFile('playwright'), ({signal}) =>
+    runCommand('playwright', ['test'], signal),
+  );
 });

@@ -1,15 +1,16 @@
-// No imports: the phone and browser entry points load this module too.
+// No Node imports: the phone and browser entry points load this module too.
+import {emulators} from '../firebase.dev.json';
 
 /** The `demo-` prefix prevents the Firebase CLI and SDKs from contacting a real project. */
 export const PROJECT_ID = 'demo-permea';
 
 export const LOCAL_HOST = '127.0.0.1';
 
-/** The emulator ports must match firebase.dev.json. */
 export const PORTS = {
-  auth: 9099,
-  firestore: 8080,
-  functions: 5001,
+  auth: emulators.auth.port,
+  firestore: emulators.firestore.port,
+  functions: emulators.functions.port,
+  hub: emulators.hub.port,
   smtp: 2525,
   metro: 8081,
   preview: 5173,

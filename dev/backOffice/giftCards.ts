@@ -14,7 +14,7 @@ export const DEFAULT_GIFT_CARD_VALUE = 20;
 // Excludes 0, 1, I and O, which are easy to confuse in print.
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-type GiftCardOptions = Partial<Pick<GiftCard, 'code' | 'currency' | 'expiresAt' | 'userId'>> & {
+type GiftCardOptions = Partial<Pick<GiftCard, 'code' | 'currency' | 'expiresAt'>> & {
   value?: number;
 };
 

@@ -6,7 +6,7 @@ import {
   type ServiceRequest,
 } from '@permea/domain';
 import type {Firestore} from 'firebase-admin/firestore';
-import {createBillAmounts, type BillInput} from '../backOffice/bills';
+import {createBillAmounts, type BillInput} from './billAmounts';
 import {CURRENCY} from './provider';
 import {GIFT_CARD_CODES, TEST_ACCOUNTS} from './testAccounts';
 import {writeDocuments} from './writeDocuments';

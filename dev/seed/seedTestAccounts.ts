@@ -42,12 +42,12 @@ async function seedServiceHistory(firestore: Firestore, nowMs: number): Promise<
     ...slot,
     booked: status === 'cancelled' ? 0 : 1,
   }));
-  const reservations = requests.map(({id, reference}) => ({id: reference, requestId: id}));
+  const referenceDocuments = requests.map(({id, reference}) => ({id: reference, requestId: id}));
 
   await writeDocuments(firestore, 'slots', bookedSlots);
   await writeDocuments(firestore, 'assets', createAssets(requests, nowMs));
   await writeDocuments(firestore, 'requests', requests);
-  await writeDocuments(firestore, 'requestReferences', reservations);
+  await writeDocuments(firestore, 'requestReferences', referenceDocuments);
   for (const {request, events} of histories) {
     await writeDocuments(firestore, `requests/${request.id}/statusEvents`, events);
   }

@@ -1,11 +1,8 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
-import firebaseConfig from '../../firebase.dev.json';
-import {LOCAL_HOST, PROJECT_ID} from '../settings';
+import {LOCAL_HOST, PORTS, PROJECT_ID} from '../settings';
 import {ROOT_DIRECTORY} from './paths';
-
-export const HUB_PORT = firebaseConfig.emulators.hub.port;
 
 // The ports open before the functions load, so only this message indicates readiness.
 const READY_MESSAGE = 'All emulators ready';
@@ -13,6 +10,7 @@ const READY_MESSAGE = 'All emulators ready';
 const CLI_ENVIRONMENT = {
   // Without a limit, a burst of calls forks one worker process per call.
   FUNCTIONS_EMULATOR_PARALLEL: '4',
+  // `true` makes the CLI read the function list from a temporary file, not from a local server.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   // In seconds. The default of 10 expires on a machine under load.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
@@ -55,7 +53,7 @@ export function startEmulators(log: (message: string) => void): Emulators {
 
 async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
   const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
-  const url = `http://${LOCAL_HOST}:${HUB_PORT}/functions/${action}`;
+  const url = `http://${LOCAL_HOST}:${PORTS.hub}/functions/${action}`;
   const response = await fetch(url, {method: 'PUT'});
   if (!response.ok) {
     throw new Error(`PUT ${url} failed with status ${response.status}`);

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const BACKEND_LOG_FILE = path.join(ROOT_DIRECTORY, '.tmp/backend.log');
+export const LOG_DIRECTORY = path.join(ROOT_DIRECTORY, '.tmp/logs');
 export const MAILBOX_DIRECTORY = path.join(ROOT_DIRECTORY, '.tmp/mailbox');
 
 /** `index` counts the messages to `recipient` in order of arrival, from 0. */

@@ -5,8 +5,8 @@ import {LOCAL_HOST} from '../settings';
 import {ScriptError} from './runScript';
 
 const INSTALL_INSTRUCTIONS = {
-  java: 'Install a Java runtime, which the Firestore emulator needs.',
-  firebase: 'Install the Firebase CLI: npm install --global firebase-tools',
+  java: 'Install Java 17 or later, which the Firestore emulator needs.',
+  firebase: 'Install the Firebase CLI: npm install --global firebase-tools@14',
 };
 
 export function assertCommandsInstalled(): void {

@@ -7,9 +7,9 @@ import {build} from 'esbuild';
 import {seedProviderData} from '../seed/seedProviderData';
 import {PORTS} from '../settings';
 import {connectToEmulators, type AdminClients} from './adminClients';
-import {HUB_PORT, startEmulators} from './emulators';
+import {startEmulators} from './emulators';
 import {DEV_FUNCTIONS_BUILD_OPTIONS} from './functionsBuild';
-import {BACKEND_LOG_FILE} from './paths';
+import {LOG_DIRECTORY} from './paths';
 import {assertCommandsInstalled, assertPortsAvailable} from './prerequisites';
 import {ScriptError} from './runScript';
 import {startSmtpServer} from './smtpServer';
@@ -19,9 +19,10 @@ export type Backend = AdminClients & {
   signal: AbortSignal;
 };
 
-function openLogFile(): Writable {
-  mkdirSync(path.dirname(BACKEND_LOG_FILE), {recursive: true});
-  return createWriteStream(BACKEND_LOG_FILE);
+/** Opens `<name>.log` in `LOG_DIRECTORY`, and empties it. */
+export function openLogFile(name: string): Writable {
+  mkdirSync(LOG_DIRECTORY, {recursive: true});
+  return createWriteStream(path.join(LOG_DIRECTORY, `${name}.log`));
 }
 
 function createLogger(logStream: Writable, prefix: string): (message: string) => void {
@@ -47,19 +48,18 @@ async function rejectOnAbort(signal: AbortSignal): Promise<never> {
 /**
  * Builds the functions, starts the emulators and the SMTP server, seeds the provider's data and
  * runs `callback`. Stops the servers when `callback` settles or the process is interrupted.
- * The servers log to `logStream`, by default `BACKEND_LOG_FILE`.
+ * The servers log to `logStream`.
  */
 export async function runWithBackend<Result>(
+  logStream: Writable,
   callback: (backend: Backend) => Promise<Result>,
-  options: {logStream?: Writable} = {},
 ): Promise<Result> {
-  const {auth, firestore, functions, smtp} = PORTS;
+  const {auth, firestore, functions, hub, smtp} = PORTS;
   assertCommandsInstalled();
-  await assertPortsAvailable({auth, firestore, functions, smtp, hub: HUB_PORT});
+  await assertPortsAvailable({auth, firestore, functions, hub, smtp});
   await build(DEV_FUNCTIONS_BUILD_OPTIONS);
 
   const clients = connectToEmulators();
-  const logStream = options.logStream ?? openLogFile();
   const smtpServer = await startSmtpServer(createLogger(logStream, 'mail'));
   const emulators = startEmulators(createLogger(logStream, 'firebase'));
 
