@@ -3,7 +3,14 @@ import {Linking, StatusBar} from 'react-native';
 import {adminAuth} from '../../helpers/admin';
 import {getAuthEmailTypes} from '../../helpers/authEmails';
 import {createAuthUser, createTestUser} from '../../helpers/seed';
-import {expireSession, fillField, goOffline, goOnline, pressButton, renderApp} from '../helpers';
+import {
+  disconnectNetwork,
+  expireSession,
+  fillField,
+  pressButton,
+  renderApp,
+  reportNetworkConnected,
+} from '../helpers';
 
 let user;
 
@@ -53,7 +60,7 @@ describe('Sign in', () => {
   });
 
   it('shows the offline error', async () => {
-    await goOffline();
+    await disconnectNetwork();
 
     await signIn(user);
 
@@ -61,9 +68,9 @@ describe('Sign in', () => {
   });
 
   it('succeeds on Retry after a reconnect', async () => {
-    await goOffline();
+    await disconnectNetwork();
     await signIn(user);
-    goOnline();
+    reportNetworkConnected();
 
     await pressButton('Retry');
 

@@ -8,10 +8,10 @@ import {
   updateDocument,
 } from '../../helpers/seed';
 import {
+  disconnectNetwork,
   dropNextResponse,
   failNextCall,
   fillField,
-  goOffline,
   interceptNextCall,
   pressButton,
   pressRadio,
@@ -101,30 +101,50 @@ it('selects a card that is added in the sheet', async () => {
 });
 
 it.each([
-  {buttonName: 'Retry', balance: 20, applied: '20.00', total: '48.20', expectedBalance: 0},
-  {buttonName: 'Apply $20.00', balance: 20, applied: '20.00', total: '48.20', expectedBalance: 0},
-  {buttonName: 'Retry', balance: 100, applied: '68.20', total: '0.00', expectedBalance: 31.8},
+  {
+    buttonName: 'Retry',
+    balance: 20,
+    appliedAmount: '20.00',
+    expectedTotal: '48.20',
+    expectedBalance: 0,
+  },
+  {
+    buttonName: 'Apply $20.00',
+    balance: 20,
+    appliedAmount: '20.00',
+    expectedTotal: '48.20',
+    expectedBalance: 0,
+  },
+  {
+    buttonName: 'Retry',
+    balance: 100,
+    appliedAmount: '68.20',
+    expectedTotal: '0.00',
+    expectedBalance: 31.8,
+  },
   {
     buttonName: 'Apply $68.20',
     balance: 100,
-    applied: '68.20',
-    total: '0.00',
+    appliedAmount: '68.20',
+    expectedTotal: '0.00',
     expectedBalance: 31.8,
   },
 ])(
   'debits a card of $balance once when $buttonName follows a lost response',
-  async ({buttonName, balance, applied, total, expectedBalance}) => {
+  async ({buttonName, balance, appliedAmount, expectedTotal, expectedBalance}) => {
     const giftCard = await seedGiftCard({userId: user.id, balance});
     await openSheet();
     dropNextResponse('applyGiftCard');
-    await pressButton(`Apply $${applied}`);
+    await pressButton(`Apply $${appliedAmount}`);
     await screen.findByText('Something went wrong on our side.');
-    await screen.findByLabelText(`Total, $${total}`, {includeHiddenElements: true});
+    await screen.findByLabelText(`Total, $${expectedTotal}`, {includeHiddenElements: true});
 
     await pressButton(buttonName);
 
-    expect(await screen.findByText(`$${applied} was paid from your gift card.`)).toBeOnTheScreen();
-    expect(await getBill(bill.id)).toMatchObject({giftCardApplied: Number(applied)});
+    expect(
+      await screen.findByText(`$${appliedAmount} was paid from your gift card.`),
+    ).toBeOnTheScreen();
+    expect(await getBill(bill.id)).toMatchObject({giftCardApplied: Number(appliedAmount)});
     expect(await getGiftCard(giftCard.id)).toMatchObject({balance: expectedBalance});
   },
 );
@@ -171,7 +191,7 @@ it('disables Apply when the connection is lost while the sheet is open', async (
   await openSheet();
   await screen.findByRole('radio');
 
-  await goOffline();
+  await disconnectNetwork();
 
   expect(screen.getByRole('button', {name: 'Apply $20.00'})).toBeDisabled();
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestUser, seedBill, seedRequest, updateDocument} from '../../helpers/seed';
-import {goOffline, pressButton, renderApp} from '../helpers';
+import {disconnectNetwork, pressButton, renderApp} from '../helpers';
 
 let user;
 
@@ -75,7 +75,7 @@ it.each([
 it('disables Apply gift card offline, with the reason', async () => {
   await renderBill();
 
-  await goOffline();
+  await disconnectNetwork();
 
   expect(
     await screen.findByText('Connect to the internet to apply a gift card.'),

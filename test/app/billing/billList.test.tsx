@@ -2,9 +2,9 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {PAGE_SIZE} from '../../../src/services/queries/definitions';
 import {createTestUser, seedBill, seedRequest} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   failNextCall,
   getListRowCount,
-  goOffline,
   pressButton,
   renderApp,
   waitForSharedFile,
@@ -110,7 +110,7 @@ describe('export', () => {
     await renderApp(user, {name: 'BillList'});
     await pressButton('Export');
 
-    await goOffline();
+    await disconnectNetwork();
 
     expect(await screen.findByText('Connect to the internet to export bills.')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Export 2026'})).toBeDisabled();

@@ -9,11 +9,11 @@ import {
 } from '../../helpers/seed';
 import {
   device,
+  disconnectNetwork,
   failNextCall,
-  goOffline,
-  goOnline,
   pressButton,
   renderApp,
+  reportNetworkConnected,
   restartApp,
   spyOnErrorLog,
   waitForSharedFile,
@@ -101,7 +101,7 @@ describe('cache', () => {
     await renderApp(user);
     await openInvoiceFromHome();
     const {path} = (await screen.findByTestId('PdfView')).props;
-    await goOffline();
+    await disconnectNetwork();
     clearUserStorage(`cache/requests?id=${bill.requestId}`);
     clearUserStorage('cache/requests?closed');
 
@@ -162,7 +162,7 @@ describe('cache', () => {
     });
 
     it('shows the offline state for an uncached invoice', async () => {
-      await goOffline();
+      await disconnectNetwork();
 
       await pressButton('Open invoice');
 
@@ -170,11 +170,11 @@ describe('cache', () => {
     });
 
     it('downloads the invoice when the connection returns', async () => {
-      await goOffline();
+      await disconnectNetwork();
       await pressButton('Open invoice');
       await screen.findByText('Invoice not saved yet');
 
-      goOnline();
+      reportNetworkConnected();
 
       expect(await waitFor(getViewedContent)).toBe(PDF_CONTENT);
     });

@@ -114,7 +114,7 @@ describe('a restored draft', () => {
 });
 
 describe('a quick booking', () => {
-  async function bookDueAssetOverDraft() {
+  async function startQuickBookingWithDraft() {
     await seedAsset({userId: user.id, nickname: 'Plant skid', installDate: '2024-01-01'});
     await renderWithDraft(user, draft);
     await pressButton('Book Plant skid');
@@ -135,7 +135,7 @@ describe('a quick booking', () => {
   });
 
   it('replaces a draft with typed text once the user agrees', async () => {
-    await bookDueAssetOverDraft();
+    await startQuickBookingWithDraft();
 
     await pressButton('Discard and start new');
 
@@ -144,7 +144,7 @@ describe('a quick booking', () => {
   });
 
   it('keeps a draft with typed text when the user declines', async () => {
-    await bookDueAssetOverDraft();
+    await startQuickBookingWithDraft();
 
     await pressButton('Keep this booking');
     await pressButton('Continue');

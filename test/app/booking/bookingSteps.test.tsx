@@ -11,8 +11,8 @@ import {
 } from '../../helpers/seed';
 import {
   addAsset,
+  disconnectNetwork,
   fillField,
-  goOffline,
   pressButton,
   pressRadio,
   renderApp,
@@ -52,7 +52,7 @@ describe('step 1', () => {
   it('states that an unsynced asset cannot be booked yet', async () => {
     await renderApp(user, {name: 'BookingAsset'});
     await screen.findByText('Kitchen RO');
-    await goOffline();
+    await disconnectNetwork();
 
     await addAsset('Plant skid');
 

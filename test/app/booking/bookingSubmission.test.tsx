@@ -10,10 +10,10 @@ import {
   updateDocument,
 } from '../../helpers/seed';
 import {
+  disconnectNetwork,
   dropNextResponse,
   failNextCall,
   firebase,
-  goOffline,
   pressButton,
   withholdNextResponse,
 } from '../helpers';
@@ -143,7 +143,7 @@ describe('submitting a booking', () => {
   });
 
   it('is disabled offline, with the reason', async () => {
-    await goOffline();
+    await disconnectNetwork();
 
     expect(screen.getByRole('button', {name: 'Submit request'})).toBeDisabled();
     expect(screen.getByText('Connect to the internet to book.')).toBeOnTheScreen();

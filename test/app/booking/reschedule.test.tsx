@@ -10,10 +10,10 @@ import {
   updateDocument,
 } from '../../helpers/seed';
 import {
+  disconnectNetwork,
   dropNextResponse,
   failNextCall,
   firebase,
-  goOffline,
   pressButton,
   renderApp,
   withholdNextResponse,
@@ -96,7 +96,7 @@ it('closes the picker when work starts', async () => {
 it('is disabled offline, with the reason', async () => {
   await selectSlot(newSlot);
 
-  await goOffline();
+  await disconnectNetwork();
 
   expect(screen.getByRole('button', {name: 'Confirm new time'})).toBeDisabled();
   expect(screen.getByText('Connect to the internet to reschedule.')).toBeOnTheScreen();

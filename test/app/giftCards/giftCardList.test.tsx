@@ -2,7 +2,14 @@ import {screen} from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import {callFunction} from '../../../src/services/callables';
 import {createTestUser, getGiftCard, seedGiftCard} from '../../helpers/seed';
-import {dropNextResponse, fillField, firebase, goOffline, pressButton, renderApp} from '../helpers';
+import {
+  disconnectNetwork,
+  dropNextResponse,
+  fillField,
+  firebase,
+  pressButton,
+  renderApp,
+} from '../helpers';
 
 const UNKNOWN_CODE = 'ZZZZZZZZZZZZZZZZ';
 
@@ -132,7 +139,7 @@ describe('code form', () => {
   it('is disabled offline, with the reason', async () => {
     await screen.findByText('No gift cards yet');
 
-    await goOffline();
+    await disconnectNetwork();
 
     expect(
       await screen.findByText('Connect to the internet to add a gift card.'),

@@ -19,13 +19,13 @@ function emitNetworkState(nextIsConnected: boolean) {
 }
 
 /** Works before and after `renderApp`. */
-export async function goOffline() {
+export async function disconnectNetwork() {
   await disableNetwork(firebase.firestore);
   emitNetworkState(false);
 }
 
 /** Only reports the connection: the app has to reconnect Firestore. */
-export function goOnline() {
+export function reportNetworkConnected() {
   emitNetworkState(true);
 }
 

@@ -6,7 +6,7 @@ import {
   seedNotification,
   seedRequest,
 } from '../../helpers/seed';
-import {getListRowCount, goOffline, pressButton, renderApp} from '../helpers';
+import {disconnectNetwork, getListRowCount, pressButton, renderApp} from '../helpers';
 
 let user;
 
@@ -95,7 +95,7 @@ it('disables "Mark all read" offline', async () => {
   await renderList();
   await screen.findByRole('button', {name: 'Mark all read'});
 
-  await goOffline();
+  await disconnectNetwork();
 
   expect(screen.getByRole('button', {name: 'Mark all read'})).toBeDisabled();
 });

@@ -3,22 +3,22 @@ import {
   createAuthUser,
   createTestUser,
   generateDocumentId,
-  getUser,
   getSentNotifications,
+  getUser,
   seedNotification,
   seedRequest,
   updateDocument,
 } from '../../helpers/seed';
 import {
   device,
+  disconnectNetwork,
   expireSession,
   failNextCall,
   findSignInButton,
-  goOffline,
-  goOnline,
   interceptNextCall,
   pressButton,
   renderApp,
+  reportNetworkConnected,
   signInAs,
 } from '../helpers';
 
@@ -49,8 +49,8 @@ describe('push token', () => {
     await renderApp(user);
     await waitFor(() => expect(console.warn).toHaveBeenCalled());
 
-    await goOffline();
-    goOnline();
+    await disconnectNetwork();
+    reportNetworkConnected();
 
     await waitForPushTokens(user.id, [pushToken]);
   });
@@ -111,8 +111,8 @@ describe('push token', () => {
     // The new name shows that the app has received the update.
     await updateDocument(`users/${user.id}`, {pushTokens: [], fullName: 'Mei Tan'});
     await screen.findByText(/Mei/);
-    await goOffline();
-    goOnline();
+    await disconnectNetwork();
+    reportNetworkConnected();
 
     expect(getToken).toHaveBeenCalledTimes(1);
   });

@@ -11,12 +11,12 @@ import {
 } from '../../helpers/seed';
 import {
   addAsset,
+  disconnectNetwork,
   fillField,
-  goOffline,
-  goOnline,
   pressButton,
   pressTab,
   renderApp,
+  reportNetworkConnected,
   restartApp,
 } from '../helpers';
 
@@ -28,7 +28,7 @@ beforeEach(async () => {
   asset = await seedAsset({userId: user.id, nickname: 'Kitchen RO'});
   await renderApp(user, {name: 'Assets'});
   await screen.findByText('Kitchen RO');
-  await goOffline();
+  await disconnectNetwork();
 });
 
 async function addUnsyncedAsset(nickname) {
@@ -57,7 +57,7 @@ async function deleteAsset(nickname) {
 const getQueueKey = () => `user/${user.id}/assetQueue`;
 
 async function flushQueue() {
-  goOnline();
+  reportNetworkConnected();
   await waitFor(async () =>
     expect(await AsyncStorage.getItem(getQueueKey())).toContain('"pendingMutations":[]'),
   );

@@ -3,12 +3,12 @@ import {screen} from '@testing-library/react-native';
 import {disableNetwork} from 'firebase/firestore';
 import {createTestUser, seedAsset, seedBill, seedRequest, updateDocument} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   firebase,
-  goOffline,
-  goOnline,
   pressButton,
   pressTab,
   renderApp,
+  reportNetworkConnected,
   restartApp,
   returnToForeground,
   spyOnErrorLog,
@@ -25,7 +25,7 @@ beforeEach(async () => {
 async function restartOffline(...storedTexts) {
   await renderApp(user);
   await waitUntilStored('assets?all', 'requests?open', ...storedTexts);
-  await goOffline();
+  await disconnectNetwork();
   await restartApp();
 }
 
@@ -107,10 +107,10 @@ describe('a change that happened during an outage', () => {
   });
 
   it('shows after a reconnect', async () => {
-    await goOffline();
+    await disconnectNetwork();
     await updateDocument(`requests/${request.id}`, {status: 'confirmed'});
 
-    goOnline();
+    reportNetworkConnected();
 
     expect(await screen.findByText('Your visit is confirmed')).toBeOnTheScreen();
   });

@@ -3,23 +3,23 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {
   createTestUser,
+  generateDocumentId,
   getAsset,
   getUserAssets,
-  generateDocumentId,
   seedRequest,
 } from '../../helpers/seed';
 import {
   device,
+  disconnectNetwork,
   expireSession,
   fillField,
   fillRequiredAssetFields,
   findSignInButton,
   firebase,
-  goOffline,
-  goOnline,
   pressButton,
   readStorageText,
   renderApp,
+  reportNetworkConnected,
   restartApp,
   signInAs,
   waitUntilStored,
@@ -69,12 +69,12 @@ describe('a queued mutation of an expired session', () => {
     await seedRequest({userId: user.id});
     await renderApp(user, {name: 'AssetAdd'});
     await waitUntilStored('assets?all', 'requests?open');
-    await goOffline();
+    await disconnectNetwork();
     await fillRequiredAssetFields('Plant skid');
     await pressButton('Save asset');
     await screen.findByText('Not synced');
     await expireSession(user);
-    goOnline();
+    reportNetworkConnected();
   });
 
   async function signInAsOtherUser() {

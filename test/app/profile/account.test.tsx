@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {createTestUser, getUser, seedAsset, seedGiftCard, seedRequest} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   failNextCall,
   fillField,
   findSignInButton,
-  goOffline,
   interceptNextCall,
   pressButton,
   renderApp,
@@ -23,7 +23,7 @@ describe('Sign out', () => {
     const asset = await seedAsset({userId: user.id});
     await renderApp(user, {name: 'AssetEdit', params: {assetId: asset.id}});
     await fillField('Model', 'PureFlow 700');
-    await goOffline();
+    await disconnectNetwork();
     await pressButton('Save asset');
     await pressButton('Profile');
     await pressButton('Sign out');
@@ -117,7 +117,7 @@ describe('Request account deletion', () => {
   });
 
   it('is disabled offline, with the reason', async () => {
-    await goOffline();
+    await disconnectNetwork();
 
     expect(screen.getByRole('button', {name: 'Request deletion'})).toBeDisabled();
     expect(screen.getByText('Connect to the internet to request deletion.')).toBeOnTheScreen();

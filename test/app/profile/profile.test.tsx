@@ -5,13 +5,13 @@ import {adminAuth} from '../../helpers/admin';
 import {getAuthEmailTypes} from '../../helpers/authEmails';
 import {createTestUser, getUser, seedGiftCard, updateDocument} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   firebase,
-  goOffline,
-  goOnline,
   pressButton,
   pressRadio,
   pressSwitch,
   renderApp,
+  reportNetworkConnected,
   returnToForeground,
 } from '../helpers';
 
@@ -53,7 +53,7 @@ describe('Profile', () => {
   });
 
   it('disables the notification switches offline, with the reason', async () => {
-    await goOffline();
+    await disconnectNetwork();
 
     expect(screen.getAllByRole('switch', {disabled: true})).toHaveLength(2);
     expect(screen.getByText('Connect to the internet to change notifications.')).toBeOnTheScreen();
@@ -122,10 +122,10 @@ describe('language', () => {
   });
 
   it('is stored on reconnect after an offline change', async () => {
-    await goOffline();
+    await disconnectNetwork();
     await selectHindi();
 
-    goOnline();
+    reportNetworkConnected();
 
     await waitForStoredUser({language: 'hi'});
   });

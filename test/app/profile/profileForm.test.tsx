@@ -10,11 +10,11 @@ import {
 } from '../../helpers/seed';
 import {
   device,
+  disconnectNetwork,
   expireSession,
   fillAddress,
   fillField,
   findSignInButton,
-  goOffline,
   pressButton,
   renderApp,
   restartApp,
@@ -169,7 +169,7 @@ describe('Edit profile', () => {
   });
 
   it('disables saving offline, with the reason', async () => {
-    await goOffline();
+    await disconnectNetwork();
 
     expect(screen.getByRole('button', {name: 'Save profile'})).toBeDisabled();
     expect(screen.getByText('Connect to the internet to save.')).toBeOnTheScreen();

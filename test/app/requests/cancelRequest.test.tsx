@@ -4,9 +4,9 @@ import {startRequest} from '../../../dev/backOffice/requests';
 import {adminFirestore} from '../../helpers/admin';
 import {getRequest, getSlot, getStatusEvents, seedSlot} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   failNextCall,
   fillField,
-  goOffline,
   interceptNextCall,
   pressButton,
   pressRadio,
@@ -149,7 +149,7 @@ describe('failures', () => {
   it('is disabled when the connection drops while the sheet is open', async () => {
     await renderCancelSheet();
 
-    await goOffline();
+    await disconnectNetwork();
 
     await screen.findByText('Connect to the internet to cancel.');
     expect(getConfirmButton()).toBeDisabled();

@@ -10,7 +10,7 @@ import {
   seedRequest,
   seedStatusEvent,
 } from '../../helpers/seed';
-import {device, goOffline, pressButton, pressTab, renderApp} from '../helpers';
+import {device, disconnectNetwork, pressButton, pressTab, renderApp} from '../helpers';
 import {renderRequest} from './renderRequest';
 
 describe('timeline', () => {
@@ -63,7 +63,7 @@ describe('timeline', () => {
     await renderApp(user, {name: 'Requests'});
     await pressTab('History');
     await screen.findByText(reference);
-    await goOffline();
+    await disconnectNetwork();
 
     await pressButton(reference);
 
@@ -150,7 +150,7 @@ describe('actions', () => {
   it('disables Reschedule and Cancel offline, with the reason', async () => {
     await renderRequest();
 
-    await goOffline();
+    await disconnectNetwork();
 
     await screen.findByText('Connect to the internet to reschedule or cancel.');
     expect(screen.getByRole('button', {name: 'Reschedule'})).toBeDisabled();

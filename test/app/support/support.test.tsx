@@ -2,8 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {createTestUser, seedAsset} from '../../helpers/seed';
 import {
+  disconnectNetwork,
   fillField,
-  goOffline,
   pressButton,
   pressRadio,
   pressTab,
@@ -45,7 +45,7 @@ describe('Support', () => {
 
   it('finds and opens a never-opened article after an offline restart', async () => {
     await screen.findByText('How do I book a service?');
-    await goOffline();
+    await disconnectNetwork();
     await restartApp();
     await pressTab('Support');
 
@@ -134,7 +134,7 @@ describe('Urgent help', () => {
   });
 
   it('shows the steps signed out and offline, with an empty cache', async () => {
-    await goOffline();
+    await disconnectNetwork();
     await renderApp();
 
     await pressButton(/Leak or no water/);
@@ -146,7 +146,7 @@ describe('Urgent help', () => {
     await renderApp();
     await pressButton(/Leak or no water/);
     await screen.findByText('Prairie Water Services');
-    await goOffline();
+    await disconnectNetwork();
     await restartApp();
 
     await pressButton(/Leak or no water/);

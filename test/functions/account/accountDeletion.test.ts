@@ -5,7 +5,7 @@ import {
 } from '../../../functions/src/account/accountDeletion';
 import {adminAuth} from '../../helpers/admin';
 import {getUser} from '../../helpers/seed';
-import {createAccountContext, setClock} from '../support/context';
+import {createAccountContext, createFixedClockContext} from '../support/context';
 import {revokeSession} from '../support/revokeSession';
 
 const NOW_MS = Date.parse('2027-03-01T12:00Z');
@@ -14,7 +14,7 @@ describe('requestAccountDeletion', () => {
   it('sets deletionRequestedAt', async () => {
     const context = await createAccountContext();
 
-    await requestAccountDeletion(setClock(context, NOW_MS));
+    await requestAccountDeletion(createFixedClockContext(context, NOW_MS));
 
     expect(await getUser(context.userId)).toMatchObject({deletionRequestedAt: NOW_MS});
   });
@@ -39,7 +39,7 @@ describe('requestAccountDeletion', () => {
   it('accepts a retry from the revoked session and keeps the first time', async () => {
     const context = await revokeSession(await createAccountContext({deletionRequestedAt: NOW_MS}));
 
-    await requestAccountDeletion(setClock(context, NOW_MS + MINUTE_MS));
+    await requestAccountDeletion(createFixedClockContext(context, NOW_MS + MINUTE_MS));
 
     expect(await getUser(context.userId)).toMatchObject({deletionRequestedAt: NOW_MS});
   });

@@ -3,7 +3,7 @@ import {requestCode} from '../../../functions/src/auth/requestCode';
 import {calculateHmac} from '../../../functions/src/hmac';
 import {adminFirestore} from '../../helpers/admin';
 import {createAuthUser, generateDocumentId} from '../../helpers/seed';
-import {createTestContext, setClock} from '../support/context';
+import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 import {createUnreachableMailer, startMailServer} from '../support/servers';
 
@@ -17,7 +17,7 @@ beforeAll(async () => {
 afterAll(() => mailServer.stop());
 
 beforeEach(() => {
-  context = setClock(createTestContext(), NOW_MS);
+  context = createFixedClockContext(createTestContext(), NOW_MS);
   email = `${generateDocumentId().toLowerCase()}@example.com`;
 });
 
@@ -58,7 +58,7 @@ it.each([
 ])('responds to a second request after %i ms with %j', async (delayMs, expectedOutcomes) => {
   await requestCode(context, {email});
 
-  const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
+  const call = requestCode(createFixedClockContext(context, NOW_MS + delayMs), {email});
 
   expect(await countOutcomes([call])).toEqual(expectedOutcomes);
 });
@@ -70,10 +70,10 @@ it.each([
   'responds to an 11th request %i ms after the first with %j',
   async (delayMs, expectedOutcomes) => {
     for (let index = 0; index < 10; index++) {
-      await requestCode(setClock(context, NOW_MS + index * MINUTE_MS), {email});
+      await requestCode(createFixedClockContext(context, NOW_MS + index * MINUTE_MS), {email});
     }
 
-    const call = requestCode(setClock(context, NOW_MS + delayMs), {email});
+    const call = requestCode(createFixedClockContext(context, NOW_MS + delayMs), {email});
 
     expect(await countOutcomes([call])).toEqual(expectedOutcomes);
   },

@@ -4,7 +4,7 @@ import {verifyCode} from '../../../functions/src/auth/verifyCode';
 import {createUserContext} from '../../../functions/src/callables';
 import {adminAuth} from '../../helpers/admin';
 import {createAuthUser, createTestUser, generateDocumentId, getUser} from '../../helpers/seed';
-import {createTestContext, setClock} from '../support/context';
+import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
 const NOW_MS = Date.parse('2027-03-01T12:00Z');
@@ -13,7 +13,7 @@ const code = '012345';
 let context, email;
 
 beforeEach(async () => {
-  context = setClock(createTestContext(), NOW_MS);
+  context = createFixedClockContext(createTestContext(), NOW_MS);
   email = `${generateDocumentId().toLowerCase()}@example.com`;
   await storeSignInCode(context, email, code);
 });
@@ -68,7 +68,7 @@ it.each([
   [10 * MINUTE_MS - 1, {success: 1}],
   [10 * MINUTE_MS, {invalid_code: 1}],
 ])('responds to the correct code after %i ms with %j', async (delayMs, expectedOutcomes) => {
-  const call = verifyCode(setClock(context, NOW_MS + delayMs), {email, code});
+  const call = verifyCode(createFixedClockContext(context, NOW_MS + delayMs), {email, code});
 
   expect(await countOutcomes([call])).toEqual(expectedOutcomes);
 });
@@ -88,7 +88,7 @@ it.each([
 );
 
 it('accepts a code once when two instances verify it concurrently', async () => {
-  const contexts = [context, setClock(createTestContext(), NOW_MS)];
+  const contexts = [context, createFixedClockContext(createTestContext(), NOW_MS)];
 
   const calls = contexts.map(instanceContext => verifyCode(instanceContext, {email, code}));
 

@@ -9,7 +9,7 @@ import {
   seedProvider,
   updateDocument,
 } from '../../helpers/seed';
-import {createTestContext, setClock} from '../support/context';
+import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
 const context = createTestContext();
@@ -83,7 +83,7 @@ it.each([
 ])('responds to a card that expires on 31 March at %s with %j', async (time, expectedOutcomes) => {
   const input = await createRedemptionInput({giftCard: {expiresAt: '2027-03-31'}});
 
-  const call = applyGiftCard(setClock(context, time), input);
+  const call = applyGiftCard(createFixedClockContext(context, time), input);
 
   expect(await countOutcomes([call])).toEqual(expectedOutcomes);
 });

@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@permea/domain';
 import {claimGiftCard} from '../../../functions/src/billing/claimGiftCard';
 import {getGiftCard, seedGiftCard, seedProvider} from '../../helpers/seed';
-import {createTestContext, setClock} from '../support/context';
+import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
 const UNKNOWN_CODE = '0000000000000000';
@@ -60,7 +60,9 @@ it('accepts a claim again an hour after 10 failures', async () => {
   const {id, code} = await seedGiftCard();
   await claimUnknownCodes(10);
 
-  const output = await claimGiftCard(setClock(context, Date.now() + HOUR_MS), {code});
+  const output = await claimGiftCard(createFixedClockContext(context, Date.now() + HOUR_MS), {
+    code,
+  });
 
   expect(output).toEqual({giftCardId: id});
 });

@@ -11,7 +11,7 @@ import {
   TEST_ADDRESS,
 } from '../../helpers/seed';
 import {createBookingInput} from '../support/bookings';
-import {createTestContext, setClock} from '../support/context';
+import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
 const context = createTestContext();
@@ -60,7 +60,7 @@ it('stores 09:00 in New York as 13:00Z on the day that daylight saving starts', 
   const slot = await seedSlot({start: getZonedTime('2027-03-14', '09:00', 'America/New_York')});
   const input = await createBookingInput(context, {slotId: slot.id});
 
-  await createBooking(setClock(context, '2027-03-01T12:00Z'), input);
+  await createBooking(createFixedClockContext(context, '2027-03-01T12:00Z'), input);
 
   expect(await getRequest(input.requestId)).toMatchObject({
     slotStart: Date.parse('2027-03-14T13:00Z'),
@@ -77,7 +77,7 @@ it.each([
   const slot = await seedSlot();
   const input = await createBookingInput(context, {slotId: slot.id});
 
-  const call = createBooking(setClock(context, slot.start - leadTimeMs), input);
+  const call = createBooking(createFixedClockContext(context, slot.start - leadTimeMs), input);
 
   expect(await countOutcomes([call])).toEqual(expectedOutcomes);
 });

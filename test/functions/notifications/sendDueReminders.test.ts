@@ -11,7 +11,7 @@ import {
   seedSlot,
   updateDocument,
 } from '../../helpers/seed';
-import {createAccountContext, setClock} from '../support/context';
+import {createAccountContext, createFixedClockContext} from '../support/context';
 
 const WEDNESDAY_MS = Date.parse('2027-03-03T08:00-05:00');
 const FRIDAY_MS = Date.parse('2027-03-05T13:00-05:00');
@@ -40,7 +40,7 @@ function seedVisit(fields = {}) {
 }
 
 function runSchedule(time) {
-  return sendDueReminders(setClock(context, time));
+  return sendDueReminders(createFixedClockContext(context, time));
 }
 
 async function getReminderTexts() {
@@ -127,7 +127,7 @@ it('after a reschedule, sends no more for the old slot and both for the new one'
   const request = await seedVisit();
   const slot = await seedSlot({start: FRIDAY_MS});
   await runSchedule(WEDNESDAY_MS - DAY_MS);
-  await rescheduleBooking(setClock(context, WEDNESDAY_MS - DAY_MS), {
+  await rescheduleBooking(createFixedClockContext(context, WEDNESDAY_MS - DAY_MS), {
     requestId: request.id,
     slotId: slot.id,
   });

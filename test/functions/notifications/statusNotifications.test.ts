@@ -1,8 +1,8 @@
 import {registerPushToken} from '../../../functions/src/account/pushTokens';
 import {handleStatusEvent} from '../../../functions/src/booking/handleStatusEvent';
 import {
-  getUser,
   getSentNotifications,
+  getUser,
   seedProvider,
   seedRequest,
   seedStatusEvent,
@@ -36,9 +36,9 @@ async function emitStatusEvent(context, eventFields = {}, requestFields = {}) {
 
 async function countDeliveries(context) {
   return {
-    records: (await getSentNotifications(context.userId)).length,
-    pushes: context.pushSender.messages.length,
-    emails: context.mailer.send.mock.calls.length,
+    recordCount: (await getSentNotifications(context.userId)).length,
+    pushCount: context.pushSender.messages.length,
+    emailCount: context.mailer.send.mock.calls.length,
   };
 }
 
@@ -126,7 +126,7 @@ it.each([
 
   await emitStatusEvent(context, eventFields);
 
-  expect(await countDeliveries(context)).toEqual({records: 0, pushes: 0, emails: 0});
+  expect(await countDeliveries(context)).toEqual({recordCount: 0, pushCount: 0, emailCount: 0});
 });
 
 it('delivers once when the trigger runs twice', async () => {
@@ -135,7 +135,7 @@ it('delivers once when the trigger runs twice', async () => {
 
   await handleStatusEvent(context, params);
 
-  expect(await countDeliveries(context)).toEqual({records: 1, pushes: 1, emails: 0});
+  expect(await countDeliveries(context)).toEqual({recordCount: 1, pushCount: 1, emailCount: 0});
 });
 
 describe('push', () => {
@@ -159,7 +159,7 @@ describe('push', () => {
       await emitStatusEvent(context);
 
       expect(context.logger.error).toHaveBeenCalledTimes(1);
-      expect(await countDeliveries(context)).toEqual({records: 1, pushes: 1, emails: 0});
+      expect(await countDeliveries(context)).toEqual({recordCount: 1, pushCount: 1, emailCount: 0});
     },
   );
 
@@ -203,7 +203,7 @@ describe('e-mail', () => {
 
     await emitStatusEvent({...context, pushSender: undefined});
 
-    expect(await countDeliveries(context)).toEqual({records: 1, pushes: 0, emails: 1});
+    expect(await countDeliveries(context)).toEqual({recordCount: 1, pushCount: 0, emailCount: 1});
   });
 
   it('is not sent to an unverified address', async () => {
@@ -211,7 +211,7 @@ describe('e-mail', () => {
 
     await emitStatusEvent(context);
 
-    expect(await countDeliveries(context)).toEqual({records: 1, pushes: 0, emails: 0});
+    expect(await countDeliveries(context)).toEqual({recordCount: 1, pushCount: 0, emailCount: 0});
   });
 
   it('logs the failure and keeps the record when the SMTP server is down', async () => {

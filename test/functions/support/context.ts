@@ -33,6 +33,6 @@ export async function createAccountContext(userFields = {}, overrides = {}) {
 }
 
 /** Returns a copy of `context` with its clock fixed at `time`, epoch milliseconds or ISO 8601. */
-export function setClock(context, time) {
+export function createFixedClockContext(context, time) {
   return {...context, getNowMs: () => new Date(time).getTime()};
 }
