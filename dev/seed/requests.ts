@@ -15,10 +15,18 @@ import {TEST_ACCOUNTS} from './testAccounts';
 
 export type RequestHistory = {request: ServiceRequest; events: StatusEvent[]};
 
-function getTimelineStatuses(status: RequestStatus): RequestStatus[] {
+/** Returns each status that a request has had up to `status`, oldest first. */
+export function getStatusHistory(
+  status: RequestStatus,
+  statusBeforeCancellation: RequestStatus = 'requested',
+): RequestStatus[] {
   return status === 'cancelled'
-    ? ['requested', 'confirmed', 'cancelled']
+    ? [...getStatusHistory(statusBeforeCancellation), 'cancelled']
     : STATUS_SEQUENCE.slice(0, STATUS_SEQUENCE.indexOf(status) + 1);
+}
+
+export function getEventAuthor(status: RequestStatus): StatusEvent['by'] {
+  return status === 'requested' || status === 'cancelled' ? 'customer' : 'service_team';
 }
 
 /** The time of each status that the request has reached is at or before `nowMs`. */
@@ -67,13 +75,13 @@ export function createRequestHistory(input: RequestInput, nowMs: number): Reques
       createdAt: statusTimes.requested,
       updatedAt: statusTimes[input.status],
     },
-    events: getTimelineStatuses(input.status).map(status => ({
+    events: getStatusHistory(input.status, 'confirmed').map(status => ({
       id: status,
       requestId,
       status,
       note: notes?.[status],
       at: statusTimes[status],
-      by: status === 'requested' || status === 'cancelled' ? 'customer' : 'service_team',
+      by: getEventAuthor(status),
     })),
   };
 }

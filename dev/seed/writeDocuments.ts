@@ -1,22 +1,10 @@
 import {Timestamp, type Firestore} from 'firebase-admin/firestore';
 
 // Domain types hold these fields as epoch milliseconds; Firestore stores Timestamps.
-const TIMESTAMP_FIELDS = new Set([
-  'at',
-  'createdAt',
-  'end',
-  'issuedAt',
-  'lastMaintenanceAt',
-  'lastServiceAt',
-  'sentAt',
-  'slotEnd',
-  'slotStart',
-  'start',
-  'updatedAt',
-]);
+const TIMESTAMP_FIELD_PATTERN = /^(at|start|end|slotStart|slotEnd|\w+At)$/;
 
-function serializeField([name, value]: [string, unknown]): [string, unknown] {
-  const isTimestamp = TIMESTAMP_FIELDS.has(name) && typeof value === 'number';
+export function serializeField([name, value]: [string, unknown]): [string, unknown] {
+  const isTimestamp = TIMESTAMP_FIELD_PATTERN.test(name) && typeof value === 'number';
   return [name, isTimestamp ? Timestamp.fromMillis(value) : value];
 }
 

@@ -1,5 +1,5 @@
 import {callableSchemas} from '@permea/domain';
-import {ADDRESS} from './fixtures';
+import {TEST_ADDRESS} from '../helpers/addresses';
 
 const VALID_INPUTS = {
   requestCode: {email: 'customer@example.com'},
@@ -9,7 +9,7 @@ const VALID_INPUTS = {
     assetId: 'asset-1',
     serviceType: 'repair',
     slotId: 'slot-1',
-    address: ADDRESS,
+    address: TEST_ADDRESS,
     contactPhone: '+12175550142',
   },
   rescheduleBooking: {requestId: 'request-1', slotId: 'slot-2'},

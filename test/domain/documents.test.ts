@@ -12,7 +12,8 @@ import {
   timestampSchema,
   userSchema,
 } from '@permea/domain';
-import {ADDRESS, ASSET, BILL, GIFT_CARD} from './fixtures';
+import {TEST_ADDRESS} from '../helpers/addresses';
+import {ASSET, BILL, GIFT_CARD} from './fixtures';
 
 const TIMESTAMP = {toMillis: () => 1_799_000_000_000};
 
@@ -26,7 +27,7 @@ const DOCUMENT_TYPES = {
       fullName: 'Asha Rao',
       email: 'customer@example.com',
       phone: '+12175550142',
-      address: ADDRESS,
+      address: TEST_ADDRESS,
       notifyAppointments: true,
       notifyStatus: true,
       createdAt: TIMESTAMP,
@@ -50,7 +51,7 @@ const DOCUMENT_TYPES = {
       serviceType: 'repair',
       slotStart: TIMESTAMP,
       slotEnd: TIMESTAMP,
-      address: ADDRESS,
+      address: TEST_ADDRESS,
       contactPhone: '+12175550142',
       status: 'requested',
       createdAt: TIMESTAMP,

@@ -1,7 +1,5 @@
 import type {Asset, Bill, GiftCard} from '@permea/domain';
 
-export const ADDRESS = {line: '18 Lakeview Road', city: 'Springfield', postcode: '62704'};
-
 export const ASSET: Asset = {
   id: 'asset-1',
   userId: 'user-1',

@@ -7,7 +7,8 @@ import {
   getInvoiceFileName,
   getInvoiceNumber,
 } from '@permea/domain';
-import {ADDRESS, BILL} from './fixtures';
+import {TEST_ADDRESS} from '../helpers/addresses';
+import {BILL} from './fixtures';
 
 describe('formatMoney', () => {
   it.each([
@@ -44,11 +45,11 @@ describe('formatTaxRate', () => {
 
 describe('address formatters', () => {
   it('formats the locality as city and postcode', () => {
-    expect(formatLocality(ADDRESS)).toBe('Springfield 62704');
+    expect(formatLocality(TEST_ADDRESS)).toBe('Springfield 62704');
   });
 
   it('formats the postal address on one line', () => {
-    expect(formatPostalAddress(ADDRESS)).toBe('18 Lakeview Road, Springfield 62704');
+    expect(formatPostalAddress(TEST_ADDRESS)).toBe('18 Lakeview Road, Springfield 62704');
   });
 });
 

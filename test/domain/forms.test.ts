@@ -1,18 +1,18 @@
 import {addressInputSchema, assetInputSchema, profileInputSchema} from '@permea/domain';
-import {ADDRESS} from './fixtures';
+import {TEST_ADDRESS} from '../helpers/addresses';
 
 function getFieldErrors(schema, input) {
   const issues = schema.safeParse(input).error?.issues ?? [];
   return Object.fromEntries(issues.map(issue => [issue.path.join('.'), issue.message]));
 }
 
-const PROFILE_INPUT = {fullName: 'Asha Rao', phone: '+12175550142', address: ADDRESS};
+const PROFILE_INPUT = {fullName: 'Asha Rao', phone: '+12175550142', address: TEST_ADDRESS};
 const ASSET_INPUT = {type: 'skid', nickname: 'Plant skid'};
 
 describe.each([
-  ['line', 200, addressInputSchema, ADDRESS],
-  ['city', 100, addressInputSchema, ADDRESS],
-  ['postcode', 20, addressInputSchema, ADDRESS],
+  ['line', 200, addressInputSchema, TEST_ADDRESS],
+  ['city', 100, addressInputSchema, TEST_ADDRESS],
+  ['postcode', 20, addressInputSchema, TEST_ADDRESS],
   ['fullName', 100, profileInputSchema, PROFILE_INPUT],
   ['brand', 80, assetInputSchema, ASSET_INPUT],
   ['model', 80, assetInputSchema, ASSET_INPUT],
@@ -35,11 +35,11 @@ describe('addressInputSchema', () => {
     {lat: 0, lng: 0},
     {lat: -90, lng: 180},
   ])('keeps the pin %j', pin => {
-    expect(addressInputSchema.parse({...ADDRESS, ...pin})).toMatchObject(pin);
+    expect(addressInputSchema.parse({...TEST_ADDRESS, ...pin})).toMatchObject(pin);
   });
 
   it('drops null coordinates', () => {
-    expect(addressInputSchema.parse({...ADDRESS, lat: null, lng: null})).toEqual(ADDRESS);
+    expect(addressInputSchema.parse({...TEST_ADDRESS, lat: null, lng: null})).toEqual(TEST_ADDRESS);
   });
 
   it.each([
@@ -47,7 +47,9 @@ describe('addressInputSchema', () => {
     ['lat', NaN],
     ['lng', -180.1],
   ])('rejects %s = %d', (field, value) => {
-    expect(getFieldErrors(addressInputSchema, {...ADDRESS, [field]: value})).toHaveProperty(field);
+    expect(getFieldErrors(addressInputSchema, {...TEST_ADDRESS, [field]: value})).toHaveProperty(
+      field,
+    );
   });
 });
 
@@ -56,7 +58,7 @@ describe('profileInputSchema', () => {
     const input = {
       fullName: ' Asha Rao ',
       phone: '+1 (217) 555-0142',
-      address: {...ADDRESS, postcode: '62704 '},
+      address: {...TEST_ADDRESS, postcode: '62704 '},
     };
 
     expect(profileInputSchema.parse(input)).toEqual(PROFILE_INPUT);
@@ -90,7 +92,7 @@ describe('assetInputSchema', () => {
     {serviceIntervalMonths: 1},
     {serviceIntervalMonths: 60},
     {installDate: '2024-02-29'},
-    {address: ADDRESS},
+    {address: TEST_ADDRESS},
   ])('accepts %j', fields => {
     expect(assetInputSchema.parse({...ASSET_INPUT, ...fields})).toMatchObject(fields);
   });

@@ -1,5 +1,6 @@
 import {calculateBillTotals, calculateRedemptionAmount, sumAmounts} from '@permea/domain';
 import fc from 'fast-check';
+import {convertToCents} from '../helpers/convertToCents';
 import {GIFT_CARD} from './fixtures';
 
 fc.configureGlobal({seed: 24117, numRuns: 1000});
@@ -18,21 +19,17 @@ const billArbitrary = fc.record({
   giftCardApplied: amountArbitrary,
 });
 
-function toCents(amount) {
-  return Math.round(amount * 100);
-}
-
 /** An independent implementation of the bill formula, in integer cents. */
 function calculateExpectedTotals(bill) {
   const subtotal = [
-    ...bill.items.map(item => item.qty * toCents(item.unitPrice)),
-    ...bill.discounts.map(discount => -toCents(discount.amount)),
-    toCents(bill.serviceCharge),
-    toCents(bill.distanceFee),
+    ...bill.items.map(item => item.qty * convertToCents(item.unitPrice)),
+    ...bill.discounts.map(discount => -convertToCents(discount.amount)),
+    convertToCents(bill.serviceCharge),
+    convertToCents(bill.distanceFee),
   ].reduce((sum, cents) => sum + cents, 0);
   const scaledTax = Math.abs(subtotal) * Math.round(bill.taxRate * BASIS_POINTS);
   const tax = Math.sign(subtotal) * Math.round(scaledTax / BASIS_POINTS) || 0;
-  const total = Math.max(0, subtotal + tax - toCents(bill.giftCardApplied));
+  const total = Math.max(0, subtotal + tax - convertToCents(bill.giftCardApplied));
   return {subtotal: subtotal / 100, tax: tax / 100, total: total / 100};
 }
 
@@ -70,8 +67,8 @@ it('reduces the total by exactly the redeemed amount', () => {
 
       const {total} = calculateBillTotals({...bill, giftCardApplied});
 
-      expect(toCents(total) + toCents(redeemedAmount)).toBe(
-        toCents(calculateBillTotals(bill).total),
+      expect(convertToCents(total) + convertToCents(redeemedAmount)).toBe(
+        convertToCents(calculateBillTotals(bill).total),
       );
     }),
   );

@@ -1,25 +1,14 @@
 import {randomInt} from 'node:crypto';
-import {
-  addToCalendarDate,
-  createDateFormatter,
-  getZonedTime,
-  MINUTE_MS,
-  type Language,
-  type Slot,
-} from '@permea/domain';
-import {getProviderDate, PROVIDER} from '../../dev/seed/provider';
+import {createDateFormatter, MINUTE_MS, type Language, type Slot} from '@permea/domain';
+import {PROVIDER} from '../../dev/seed/provider';
 import {adminFirestore} from './admin';
-import {seedSlot} from './seed';
+import {getProviderTime, seedSlot} from './seed';
+
+export {getProviderTime};
 
 export type LabelledSlot = Slot & {monthLabel: string; dateLabel: string; timePattern: RegExp};
 
 const seededSlotIds: string[] = [];
-
-/** Returns the epoch milliseconds of the `HH:mm` `time`, `dayOffset` days after the provider's today. */
-export function getProviderTime(dayOffset: number, time: string): number {
-  const date = addToCalendarDate(getProviderDate(Date.now()), dayOffset, 'days');
-  return getZonedTime(date, time, PROVIDER.timeZone);
-}
 
 /** Adds the text by which the slot picker shows `slot`. */
 function labelSlot(slot: Slot, language: Language = 'en'): LabelledSlot {

@@ -8,13 +8,8 @@ import {
   TEXT_LIMITS,
 } from '@permea/domain';
 import {deleteField, serverTimestamp} from 'firebase/firestore';
-import {
-  ADDRESS,
-  createLongestAddress,
-  INVALID_ADDRESSES,
-  omitField,
-  SAMPLE_CHARACTERS,
-} from './fieldValues';
+import {TEST_ADDRESS} from '../helpers/addresses';
+import {createLongestAddress, INVALID_ADDRESSES, omitField, SAMPLE_CHARACTERS} from './fieldValues';
 import {NON_OWNERS, OTHER_USER_ID, OWNER_ID, setUpRulesEnvironment} from './rulesEnvironment';
 
 const {clients, seedDocument} = setUpRulesEnvironment('assets');
@@ -34,7 +29,7 @@ const OPTIONAL_VALUES = {
   serialNumber: 'NF-1354-00872',
   installDate: '2025-03-31',
   locationNote: 'Basement\nPlant room',
-  address: ADDRESS,
+  address: TEST_ADDRESS,
   serviceIntervalMonths: 1,
 };
 

@@ -1,13 +1,8 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
 import {LANGUAGES, profileInputSchema, TEXT_LIMITS} from '@permea/domain';
 import {deleteField, serverTimestamp} from 'firebase/firestore';
-import {
-  ADDRESS,
-  createLongestAddress,
-  INVALID_ADDRESSES,
-  omitField,
-  SAMPLE_CHARACTERS,
-} from './fieldValues';
+import {TEST_ADDRESS} from '../helpers/addresses';
+import {createLongestAddress, INVALID_ADDRESSES, omitField, SAMPLE_CHARACTERS} from './fieldValues';
 import {
   ALL_CLIENTS,
   NON_OWNERS,
@@ -25,7 +20,7 @@ const USER = {
   fullName: 'Asha Rao',
   email: OWNER_EMAIL,
   phone: '+12175550142',
-  address: ADDRESS,
+  address: TEST_ADDRESS,
   notifyAppointments: true,
   notifyStatus: true,
   language: 'en',
@@ -118,7 +113,7 @@ describe('with a profile', () => {
   it.each([
     ['fullName', 'आशा राव'],
     ['phone', '5550142'],
-    ['address', {...ADDRESS, line: 'Flat 2\n18 Lakeview Road', lat: null, lng: null}],
+    ['address', {...TEST_ADDRESS, line: 'Flat 2\n18 Lakeview Road', lat: null, lng: null}],
     ['notifyAppointments', false],
     ['notifyStatus', false],
     ...LANGUAGES.map(language => ['language', language]),

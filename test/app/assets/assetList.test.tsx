@@ -1,6 +1,6 @@
 import {DAY_MS} from '@permea/domain';
 import {screen} from '@testing-library/react-native';
-import {createTestUser, seedAsset, seedRequest} from '../../helpers/seed';
+import {createTestUser, OTHER_ADDRESS, seedAsset, seedRequest} from '../../helpers/seed';
 import {fillField, renderApp} from '../helpers';
 
 let user;
@@ -56,7 +56,7 @@ describe('Asset search', () => {
       type: 'vessel',
       nickname: 'Café softener',
       serialNumber: 'NF-1354',
-      address: {line: '4 Mill Lane', city: 'Decatur', postcode: '62521'},
+      address: OTHER_ADDRESS,
     });
     await renderApp(user, {name: 'Assets'});
     await screen.findByText('Kitchen RO');

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {PAGE_SIZE} from '../../../src/services/queries/definitions';
-import {createTestUser, seedBill, seedRequest} from '../../helpers/seed';
+import {createTestUser, seedBill, seedCopies, seedRequest} from '../../helpers/seed';
 import {
   disconnectNetwork,
   failNextCall,
@@ -19,12 +19,9 @@ beforeEach(async () => {
   user = await createTestUser({createdAt: JUNE_2025});
 });
 
-function seedFullPage() {
-  return Promise.all(
-    Array.from({length: PAGE_SIZE}, () =>
-      seedBill({userId: user.id, status: 'paid', issuedAt: JUNE_2026}),
-    ),
-  );
+async function seedFullPage() {
+  const bill = await seedBill({userId: user.id, status: 'paid', issuedAt: JUNE_2026});
+  await seedCopies(`bills/${bill.id}`, PAGE_SIZE - 1);
 }
 
 it('shows the empty state, without Export', async () => {

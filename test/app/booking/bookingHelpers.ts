@@ -2,16 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import type {BookingDraft} from '../../../src/store/bookingDraft';
 import type {LabelledSlot} from '../../helpers/labelledSlots';
+import {getDraftsEntry} from '../../helpers/routeStack';
 import {getUserRequests, updateDocument} from '../../helpers/seed';
 import {interceptNextCall, pressButton, pressRadio, renderApp, waitForSingleItem} from '../helpers';
 
 /** Renders the app with a stored booking `draft`, on Home or with `routeNames` above it. */
 export async function renderWithDraft(user, draft: BookingDraft, ...routeNames: string[]) {
-  const routeStack = ['Tabs', ...routeNames].map(name => ({name}));
-  await AsyncStorage.setItem(
-    `user/${user.id}/drafts`,
-    JSON.stringify({version: 1, state: {booking: draft, routeStack}}),
-  );
+  const routeStack = ['Tabs', ...routeNames].map(routeName => ({name: routeName}));
+  const {name, value} = getDraftsEntry(user.id, {booking: draft, routeStack});
+  await AsyncStorage.setItem(name, value);
   await renderApp(user);
 }
 

@@ -1,8 +1,9 @@
 import {DAY_MS} from '@permea/domain';
 import {screen, waitFor} from '@testing-library/react-native';
-import {deleteLabelledSlots, getProviderTime, seedLabelledSlot} from '../../helpers/labelledSlots';
+import {deleteLabelledSlots, seedLabelledSlot} from '../../helpers/labelledSlots';
 import {
   createTestUser,
+  getProviderTime,
   OTHER_ADDRESS,
   seedAsset,
   seedRequest,

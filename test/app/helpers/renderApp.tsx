@@ -7,10 +7,9 @@ import {App} from '../../../src/App';
 import {createFakeDevice} from '../../fakes/createFakeDevice';
 import {adminAuth} from '../../helpers/admin';
 import {getRouteStackEntry, type Route} from '../../helpers/routeStack';
+import type {Credentials} from '../../helpers/seed';
 import {firebase} from './firebase';
 import {resetNetwork} from './network';
-
-type Credentials = {id: string; email: string; password: string};
 
 const originalWarn = console.warn;
 

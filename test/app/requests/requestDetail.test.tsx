@@ -1,5 +1,5 @@
 import {DAY_MS} from '@permea/domain';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {assignTechnician, confirmRequest} from '../../../dev/backOffice/requests';
 import {adminFirestore} from '../../helpers/admin';
@@ -10,7 +10,7 @@ import {
   seedRequest,
   seedStatusEvent,
 } from '../../helpers/seed';
-import {device, disconnectNetwork, pressButton, pressTab, renderApp} from '../helpers';
+import {disconnectNetwork, pressButton, pressTab, renderApp, waitForSharedFile} from '../helpers';
 import {renderRequest} from './renderRequest';
 
 describe('timeline', () => {
@@ -162,11 +162,10 @@ describe('actions', () => {
 
     await pressButton('Add to calendar');
 
-    await waitFor(() =>
-      expect(device.fileClient.sharedFiles).toMatchObject([
-        {mimeType: 'text/calendar', content: expect.stringContaining(`UID:${request.id}@permea`)},
-      ]),
-    );
+    expect(await waitForSharedFile()).toMatchObject({
+      mimeType: 'text/calendar',
+      content: expect.stringContaining(`UID:${request.id}@permea`),
+    });
   });
 
   it('offers to call the provider when the slot has passed with no visit', async () => {

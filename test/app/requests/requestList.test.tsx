@@ -1,9 +1,16 @@
-import {FlashList} from '@shopify/flash-list';
 import {screen, waitFor} from '@testing-library/react-native';
 import * as subscriptions from '../../../src/services/queries/subscribeToQuery';
 import {adminFirestore} from '../../helpers/admin';
 import {createTestUser, seedAsset, seedCopies, seedRequest} from '../../helpers/seed';
-import {fillField, pressButton, pressRadio, pressTab, renderApp, spyOnErrorLog} from '../helpers';
+import {
+  fillField,
+  getListRowCount,
+  pressButton,
+  pressRadio,
+  pressTab,
+  renderApp,
+  spyOnErrorLog,
+} from '../helpers';
 
 let user;
 
@@ -82,15 +89,13 @@ describe('tabs', () => {
   it('loads the second page of History', async () => {
     const request = await seedRequest({userId: user.id, status: 'cancelled'});
     await seedCopies(`requests/${request.id}`, 31, index => ({reference: `SR-${20_000 + index}`}));
-    // The list mounts only its visible rows.
-    const getRowCount = () => screen.UNSAFE_getByType(FlashList).props.data.length;
     await renderRequestList();
     await pressTab('History');
-    await waitFor(() => expect(getRowCount()).toBe(30));
+    await waitFor(() => expect(getListRowCount()).toBe(30));
 
     await pressButton('Show more');
 
-    await waitFor(() => expect(getRowCount()).toBe(32));
+    await waitFor(() => expect(getListRowCount()).toBe(32));
   });
 });
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {applyGiftCard} from '../../../functions/src/billing/applyGiftCard';
 import {refundVoidBill} from '../../../functions/src/billing/refundVoidBill';
 import {adminFirestore} from '../../helpers/admin';
+import {convertToCents} from '../../helpers/convertToCents';
 import {
   generateDocumentId,
   getGiftCard,
@@ -14,10 +15,6 @@ import {createTestContext} from '../support/context';
 import {ignoreCallableError} from '../support/results';
 
 beforeAll(() => seedProvider());
-
-function convertToCents(amount) {
-  return Math.round(amount * 100);
-}
 
 async function expectValueConserved({id, initialValue}) {
   const {balance} = await getGiftCard(id);

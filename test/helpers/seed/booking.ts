@@ -1,23 +1,21 @@
 import {randomInt} from 'node:crypto';
 import {
   addToCalendarDate,
-  getCalendarDate,
   getZonedTime,
   HOUR_MS,
   isOpenStatus,
   MINUTE_MS,
-  STATUS_SEQUENCE,
   type Asset,
   type Provider,
-  type RequestStatus,
   type ServiceRequest,
   type Slot,
   type StatusEvent,
 } from '@permea/domain';
-import {PROVIDER} from '../../../dev/seed/provider';
+import {getProviderDate, PROVIDER} from '../../../dev/seed/provider';
+import {getEventAuthor, getStatusHistory} from '../../../dev/seed/requests';
+import {TEST_ADDRESS} from '../addresses';
 import {generateDocumentId, updateDocument, writeDocument, type OwnedFields} from './documents';
 import {getAsset, getSlot} from './getters';
-import {TEST_ADDRESS} from './users';
 
 /** Override fields only under test/functions: the other layers share one provider. */
 export function seedProvider(fields: Partial<Provider> = {}): Promise<Provider> {
@@ -35,10 +33,13 @@ export function seedAsset(fields: OwnedFields<Asset>): Promise<Asset> {
   });
 }
 
-function getDefaultSlotStart(): number {
-  const today = getCalendarDate(Date.now(), PROVIDER.timeZone);
-  return getZonedTime(addToCalendarDate(today, 3, 'days'), '18:00', PROVIDER.timeZone);
+/** Returns the epoch milliseconds of the `HH:mm` `time`, `dayOffset` days after the provider's today. */
+export function getProviderTime(dayOffset: number, time: string): number {
+  const date = addToCalendarDate(getProviderDate(Date.now()), dayOffset, 'days');
+  return getZonedTime(date, time, PROVIDER.timeZone);
 }
+
+const getDefaultSlotStart = () => getProviderTime(3, '18:00');
 
 /** By default, an empty 2-hour slot of capacity 3 that starts in 3 days at 18:00. */
 export function seedSlot(fields: Partial<Slot> = {}): Promise<Slot> {
@@ -64,12 +65,6 @@ export function seedStatusEvent(
   });
 }
 
-function getStatusHistory(status: RequestStatus): RequestStatus[] {
-  return status === 'cancelled'
-    ? ['requested', 'cancelled']
-    : STATUS_SEQUENCE.slice(0, STATUS_SEQUENCE.indexOf(status) + 1);
-}
-
 async function seedStatusHistory({id, status, createdAt}: ServiceRequest): Promise<void> {
   await Promise.all(
     getStatusHistory(status).map((eventStatus, index) =>
@@ -77,7 +72,7 @@ async function seedStatusHistory({id, status, createdAt}: ServiceRequest): Promi
         requestId: id,
         status: eventStatus,
         at: createdAt + index * MINUTE_MS,
-        by: ['requested', 'cancelled'].includes(eventStatus) ? 'customer' : 'service_team',
+        by: getEventAuthor(eventStatus),
       }),
     ),
   );

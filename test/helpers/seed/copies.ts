@@ -4,12 +4,12 @@ import {adminFirestore} from '../admin';
 export async function seedCopies(
   path: string,
   copyCount: number,
-  getFields: (index: number) => object,
+  getFields?: (index: number) => object,
 ): Promise<void> {
   const source = await adminFirestore.doc(path).get();
   const batch = adminFirestore.batch();
   for (let index = 0; index < copyCount; index++) {
-    batch.create(source.ref.parent.doc(), {...source.data(), ...getFields(index)});
+    batch.create(source.ref.parent.doc(), {...source.data(), ...getFields?.(index)});
   }
   await batch.commit();
 }

@@ -1,15 +1,8 @@
-import {FieldValue, Timestamp} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
+import {serializeField, writeDocuments} from '../../../dev/seed/writeDocuments';
 import {adminFirestore} from '../admin';
 
-const TIMESTAMP_FIELD_PATTERN = /^(at|start|end|slotStart|slotEnd|\w+At)$/;
-
 export type OwnedFields<Document> = Partial<Document> & {userId: string};
-
-function toFirestoreValue(name: string, value: unknown): unknown {
-  return typeof value === 'number' && TIMESTAMP_FIELD_PATTERN.test(name)
-    ? Timestamp.fromMillis(value)
-    : value;
-}
 
 export function generateDocumentId(): string {
   return adminFirestore.collection('ids').doc().id;
@@ -20,20 +13,14 @@ export async function writeDocument<Document extends {id: string}>(
   collectionPath: string,
   document: Document,
 ): Promise<Document> {
-  const {id, ...fields} = document;
-  const entries = Object.entries(fields).map(([name, value]) => [
-    name,
-    toFirestoreValue(name, value),
-  ]);
-  await adminFirestore.doc(`${collectionPath}/${id}`).set(Object.fromEntries(entries));
+  await writeDocuments(adminFirestore, collectionPath, [document]);
   return document;
 }
 
 /** Deletes each field whose value is undefined. */
 export async function updateDocument(path: string, fields: object): Promise<void> {
-  const entries = Object.entries(fields).map(([name, value]) => [
-    name,
-    value === undefined ? FieldValue.delete() : toFirestoreValue(name, value),
-  ]);
+  const entries = Object.entries(fields).map(([name, value = FieldValue.delete()]) =>
+    serializeField([name, value]),
+  );
   await adminFirestore.doc(path).update(Object.fromEntries(entries));
 }

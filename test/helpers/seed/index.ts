@@ -1,4 +1,5 @@
 // Seeds and getters take and return the domain types, whose timestamps are epoch milliseconds.
+export * from '../addresses';
 export * from './billing';
 export * from './booking';
 export * from './copies';

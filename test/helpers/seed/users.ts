@@ -1,11 +1,9 @@
 import type {User} from '@permea/domain';
+import {TEST_ADDRESS} from '../addresses';
 import {adminAuth} from '../admin';
 import {generateDocumentId, writeDocument} from './documents';
 
-export const TEST_ADDRESS = {line: '18 Lakeview Road', city: 'Springfield', postcode: '62704'};
-export const OTHER_ADDRESS = {line: '4 Mill Lane', city: 'Decatur', postcode: '62521'};
-
-type Credentials = {id: string; email: string; password: string};
+export type Credentials = {id: string; email: string; password: string};
 type AuthFields = Partial<Credentials> & {emailVerified?: boolean};
 
 /** Creates an account that has not completed profile setup. */

@@ -1,0 +1,3 @@
+export function convertToCents(amount: number): number {
+  return Math.round(amount * 100);
+}
