@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {radius, sizes, spacing} from '../../theme/metrics';
-import {useTheme} from '../../theme/theme';
+import {ThemeContext, themes, useTheme} from '../../theme/theme';
 import type {ToastOptions} from '../../utils/showToast';
 import {TextButton} from '../controls/TextButton';
 import {AppText} from '../display/AppText';
@@ -23,7 +23,12 @@ const toastConfig: ToastConfig = {
 /** Shows toasts under the header, clear of the keyboard, the footer and the header's buttons. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + sizes.touchTarget + spacing.lg} />;
+  return (
+    // Dark in both themes, so that a toast stands out from the cards under it.
+    <ThemeContext value={themes.dark}>
+      <Toast config={toastConfig} topOffset={insets.top + sizes.touchTarget + spacing.xl} />
+    </ThemeContext>
+  );
 }
 
 function ToastCard({variant, message, onRetry}: ToastOptions) {
@@ -35,7 +40,7 @@ function ToastCard({variant, message, onRetry}: ToastOptions) {
       style={[
         styles.card,
         overlayElevation,
-        {backgroundColor: colors.surfaceRaised, borderColor: colors[variant]},
+        {backgroundColor: colors.surfaceRaised, borderColor: colors.inputBorder},
       ]}
     >
       <Icon name={TOAST_ICONS[variant]} color={variant} />

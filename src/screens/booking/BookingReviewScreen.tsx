@@ -22,6 +22,7 @@ export function BookingReviewScreen() {
   const {serviceType, description} = draft;
   const submission = useSubmitBooking();
   const isComplete = asset && serviceType && slot && contact;
+  const hasFailedSubmission = draft.requestId !== undefined && !submission.isPending;
   useEarliestSlotDefault();
 
   function submitBooking(): void {
@@ -52,6 +53,9 @@ export function BookingReviewScreen() {
             message={t('booking.review.slotsFailed')}
             actions={[{label: t('common.retry'), onPress: slotsQuery.retry}]}
           />
+        )}
+        {hasFailedSubmission && (
+          <Banner variant="warning" icon="alert-outline" message={t('booking.review.failed')} />
         )}
       </StepFooter>
     </BookingStep>

@@ -73,6 +73,7 @@ export const booking = {
     slotsFailed: 'We could not load the available times.',
     note: 'We will tell you when it is confirmed. You can reschedule or cancel until work starts.',
     submit: 'Submit request',
+    failed: 'Your request may not have reached us. Submitting again will not book twice.',
     bookedBeforeEdit: 'Your request had already reached us, so your later changes are not in it.',
   },
   reschedule: {
