@@ -1,24 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {createInstance} from 'i18next';
 import {en} from '../../src/i18n/locales/en';
 import {hi} from '../../src/i18n/locales/hi';
 import {test as baseTest, expect} from '../e2e/fixtures';
 import {createTestUser} from '../helpers/seed';
+import {findSeriousViolations} from './accessibility';
 import {createSampleText} from './sampleText';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-
-async function findSeriousViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page})
-    // Scripts, axe included, cannot run in an article's frame.
-    .setLegacyMode()
-    .options({iframes: false, resultTypes: ['violations'], preload: false})
-    .analyze();
-  return violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
-}
 
 /** Scrolls every scroll view to `top`, and returns the greatest resulting offset. */
 function scrollViewsTo(page: Page, top: number) {

@@ -1,3 +1,5 @@
+import {darkColors, lightColors} from '../../src/theme/colors';
+import {findSeriousViolations} from './accessibility';
 import {expect, test} from './fixtures';
 
 test('Support', async ({app, user, t, captureScreen}) => {
@@ -30,6 +32,21 @@ for (const articleId of ['ro-slow-flow', 'faq-notifications']) {
       Promise.allSettled([...document.fonts].map(font => font.load())),
     );
     await captureScreen(`article-${articleId}`);
+  });
+}
+
+for (const [colorScheme, colors] of Object.entries({light: lightColors, dark: darkColors})) {
+  test(`article has no serious violation, ${colorScheme}`, async ({app, page, context, user}) => {
+    await page.emulateMedia({colorScheme});
+    await app.open(user, {name: 'Article', params: {articleId: 'ro-leak'}});
+    const frame = page.frameLocator('iframe');
+    await expect(frame.getByRole('main')).toBeVisible();
+
+    const copy = await context.newPage();
+    await copy.setContent(await frame.locator('html').evaluate(root => root.outerHTML));
+    await copy.addStyleTag({content: `html {background: ${colors.backgroundTop}}`});
+
+    expect(await findSeriousViolations(copy)).toEqual([]);
   });
 }
 

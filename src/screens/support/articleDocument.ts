@@ -9,17 +9,21 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
+// An article has no language field, and a screen reader needs one to choose its voice.
+const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
+
 type DocumentParts = {title: string; subtitle: string; bodyHtml: string; css: string};
 
 /** Escapes `title` and `subtitle` and sanitises `bodyHtml`. Only `css` is trusted. */
 export function createArticleDocument({title, subtitle, bodyHtml, css}: DocumentParts): string {
   return `<!doctype html>
-    <html>
+    <html lang="${DEVANAGARI_PATTERN.test(title) ? 'hi' : 'en'}">
       <head>
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
         <meta name="viewport" content="width=device-width, initial-scale=1">
-        <style>${css}</style>
+        <title>${escapeText(title)}</title>
+    <style>${css}</style>
       </head>
       <body>
         <header><h1>${escapeText(title)}</h1><p>${escapeText(subtitle)}</p></header>
