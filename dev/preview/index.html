@@ -8,6 +8,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="splash"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -21,7 +21,7 @@ const dependencies: Dependencies = {
   localNotifier,
   locationClient,
   fileClient,
-  hideSplash: () => Promise.resolve(),
+  hideSplash: async () => document.getElementById('splash')?.remove(),
   PdfView,
   HtmlView,
   DatePicker,

@@ -36,6 +36,14 @@ body {
   height: 100%;
 }
 
+/* Stands in for the native splash screen. */
+#splash {
+  position: fixed;
+  inset: 0;
+  color-scheme: light dark;
+  background: url('../../src/assets/logo.svg') center / 96px no-repeat light-dark(#f3f7fc, #0b1220);
+}
+
 * {
   scrollbar-width: none;
 }

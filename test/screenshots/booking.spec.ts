@@ -3,6 +3,7 @@ import {selectSlot} from '../e2e/slotPicker';
 import {adminFirestore} from '../helpers/admin';
 import {deleteLabelledSlots, getProviderTime, seedLabelledSlot} from '../helpers/labelledSlots';
 import {seedAsset, seedRequest, updateDocument} from '../helpers/seed';
+import {blockFirestore, denyQueries} from './firestoreRoutes';
 import {test as baseTest, expect} from './fixtures';
 
 const test = baseTest.extend({
@@ -19,10 +20,17 @@ const test = baseTest.extend({
   },
 });
 
-test('booking without assets', async ({app, user, t, captureScreen}) => {
+test('booking without assets', async ({app, user, sample, t, captureScreen}) => {
   await app.open(user, {name: 'BookingAsset'});
   await expect(app.getHeading(t('assets.empty.title'))).toBeVisible();
   await captureScreen('booking-no-assets');
+
+  await app.getButton(t('common.addAsset')).click();
+  await app.getRadio(t('common.assetTypes.ro_system')).click();
+  await app.getField(t('assets.fields.nickname')).fill(sample.nickname);
+  await app.getButton(t('assets.form.save')).click();
+  await expect(app.getButton(t('booking.continue'))).toBeEnabled();
+  await captureScreen('booking-asset-added');
 });
 
 test('asset step', async ({app, user, sample, t, captureScreen}) => {
@@ -130,6 +138,25 @@ test('unfinished booking', async ({app, page, user, slot, sample, t, captureScre
   await expect(app.getText(t('booking.asset.deleted'))).toBeVisible();
   await captureScreen('booking-asset-deleted');
 });
+
+for (const [state, interceptQueries, getIndicator] of [
+  ['loading', blockFirestore, app => app.page.getByRole('progressbar')],
+  ['error', page => denyQueries(page, 'slots'), (app, t) => app.getButton(t('common.retry'))],
+]) {
+  test(`slot step in the ${state} state`, async ({app, page, user, t, captureScreen}) => {
+    await seedAsset({userId: user.id});
+    await app.open(user);
+    await expect(app.getButton(t('common.bookService'))).toBeVisible();
+    await interceptQueries(page);
+
+    await app.getButton(t('common.bookService')).click();
+    await app.getButton(t('booking.continue')).click();
+    await app.getRadio(t('common.serviceTypes.repair')).click();
+    await app.getButton(t('booking.continue')).click();
+    await expect(getIndicator(app, t)).toBeVisible();
+    await captureScreen(`state-${state}-slots`);
+  });
+}
 
 test('no slots', async ({app, page, user, t, captureScreen}) => {
   await seedAsset({userId: user.id, installDate: '2024-06-16'});

@@ -26,6 +26,7 @@ test('Gift card errors', async ({app, page, user, t, captureScreen}) => {
   const expiredCard = await seedGiftCard({expiresAt: '2025-11-30'});
   const usedUpCard = await seedGiftCard({balance: 0, status: 'used_up'});
   await app.open(user, {name: 'GiftCardList'});
+  await expect(app.getHeading(t('giftCards.emptyTitle'))).toBeVisible();
 
   async function captureError(name: string, code: string, messageKey: string) {
     await app.getField(t('giftCards.code')).fill(code);

@@ -168,6 +168,7 @@ test('Request detail while cancelling', async ({app, page, user, sample, t, capt
   const confirmButton = page.getByRole('dialog').locator(cancelButton);
   await app.open(user, getDetailRoute(request.id));
 
+  await expect(app.getText(t('requests.timeline.customer.booked'))).toBeVisible();
   await cancelButton.click();
   await confirmButton.click();
   await expect(app.getText(t('requests.cancel.reasonRequired'))).toBeVisible();
