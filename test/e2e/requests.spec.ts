@@ -10,7 +10,6 @@ import {expect, test} from './fixtures';
 
 test('acceptance 7: cancelling an assigned request releases its slot', async ({app, page}) => {
   const user = await createTestUser();
-  // A full slot, so that no parallel test books it.
   const slot = await seedSlot({capacity: 2, booked: 2});
   const request = await seedRequest({userId: user.id, slotId: slot.id, status: 'assigned'});
   await app.open(user, {name: 'Requests'});
