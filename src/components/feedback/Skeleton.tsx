@@ -7,7 +7,8 @@ import {Card} from '../display/Card';
 
 type ShimmerProps = {height: number; children: ReactNode};
 
-function Shimmer({height, children}: ShimmerProps) {
+/** Fills the shapes in `children` with the loading animation. */
+export function Shimmer({height, children}: ShimmerProps) {
   const {colors} = useTheme();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   return (

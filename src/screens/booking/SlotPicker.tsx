@@ -3,7 +3,6 @@ import {useMemo, useRef, useState, type ComponentRef, type ReactNode} from 'reac
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {SectionHeader} from '../../components/display/SectionHeader';
 import {QueryView} from '../../components/feedback/QueryView';
-import {BlockSkeleton} from '../../components/feedback/Skeleton';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useNow} from '../../hooks/useClock';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
@@ -13,14 +12,8 @@ import {NoSlotsView} from './NoSlotsView';
 import {groupSlotsByBookableDate} from './slotAvailability';
 import {SlotCalendar} from './SlotCalendar';
 import {SlotOption} from './SlotOption';
+import {SlotPickerSkeleton} from './SlotPickerSkeleton';
 import {useSlots} from './useSlots';
-
-const skeleton = (
-  <>
-    <BlockSkeleton height={306} />
-    <BlockSkeleton height={126} />
-  </>
-);
 
 type Props = {
   /** Scrolls with the calendar, above it. */
@@ -88,7 +81,7 @@ export function SlotPicker({header, selectedSlot, currentSlotId, onSelect}: Prop
   return (
     <ScreenScrollView ref={scrollViewRef}>
       {header}
-      <QueryView query={slotsQuery} skeleton={skeleton} isInline>
+      <QueryView query={slotsQuery} skeleton={<SlotPickerSkeleton />} isInline>
         {() =>
           selectedDate === undefined ? <NoSlotsView /> : renderCalendarAndTimes(selectedDate)
         }
