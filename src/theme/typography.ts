@@ -23,6 +23,8 @@ export type TextVariant = keyof typeof TYPE_SCALE;
 
 /** Layouts hold up to this text size; iOS would scale to 3.6. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for text in a fixed width: headers, segments and calendar days. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 

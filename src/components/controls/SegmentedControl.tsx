@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {radius, sizes, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../display/AppText';
 import {TAB_ROLE, Touchable} from './Touchable';
 
@@ -33,7 +34,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && {backgroundColor: colors.surfaceRaised}]}
           >
-            <AppText weight={500} color={isSelected ? 'text' : 'textMuted'} align="center">
+            <AppText
+              weight={500}
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {label}
             </AppText>
           </Touchable>

@@ -1,3 +1,4 @@
+import {createContext, use} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import {useLanguage} from '../../store/settingsStore';
 import type {ColorName} from '../../theme/colors';
@@ -8,6 +9,9 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../../theme/typography';
+
+/** The default `maxFontSizeMultiplier` of the text inside it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -26,9 +30,10 @@ export function AppText({
 }: Props) {
   const {colors} = useTheme();
   const language = useLanguage();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         getTextStyle(variant, language, weight),

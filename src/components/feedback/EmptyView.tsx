@@ -36,7 +36,12 @@ export function EmptyView({artwork, title, message, children}: Props) {
         )}
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="subtitle"
+          align="center"
+          style={fontScale <= 1 && styles.narrowTitle}
+        >
           {title}
         </AppText>
         <AppText color="textMuted" align="center">
@@ -51,6 +56,6 @@ export function EmptyView({artwork, title, message, children}: Props) {
 const styles = StyleSheet.create({
   artwork: {alignItems: 'center', paddingVertical: 20, borderRadius: radius.button},
   compactArtwork: {paddingVertical: spacing.sm},
-  title: {alignSelf: 'center', maxWidth: 240},
+  narrowTitle: {alignSelf: 'center', maxWidth: 240},
   text: {gap: 6, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg},
 });

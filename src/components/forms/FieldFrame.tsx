@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {radius, sizes, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {AppText} from '../display/AppText';
+import {SplitRow} from '../layout/SplitRow';
 import {FieldError} from './FieldError';
 
 export type FieldFrameProps = {
@@ -34,8 +35,8 @@ export function FieldFrame({
   const {colors} = useTheme();
   return (
     <View style={styles.field}>
-      <View style={styles.labelRow}>
-        <AppText variant="label" style={styles.label}>
+      <SplitRow trailing={labelAccessory} minContentWidth={72}>
+        <AppText variant="label">
           {label}
           {isOptional && (
             <AppText
@@ -45,8 +46,7 @@ export function FieldFrame({
             >{` ${t('common.optional')}`}</AppText>
           )}
         </AppText>
-        {labelAccessory}
-      </View>
+      </SplitRow>
       <View
         style={[
           styles.box,
@@ -70,8 +70,6 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  labelRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  label: {flex: 1},
   // The padding offsets the thinner border, so that focus does not move the text.
   box: {
     flexDirection: 'row',

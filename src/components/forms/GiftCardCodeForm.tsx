@@ -7,6 +7,7 @@ import {useAction} from '../../hooks/useAction';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useDependencies} from '../../platform/dependencies';
 import {callFunction} from '../../services/callables';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {formatGiftCardCode} from '../../utils/giftCardCode';
 import {Button} from '../controls/Button';
 import {ActionHint} from '../feedback/ActionHint';
@@ -60,6 +61,7 @@ export function GiftCardCodeForm({onClaimed, autoFocus}: Props) {
         keyboardType={Platform.select({android: 'visible-password', ios: 'ascii-capable'})}
         returnKeyType="done"
         onSubmitEditing={isOnline ? submitForm : undefined}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.code}
       />
       <Button

@@ -3,8 +3,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/metrics';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {IconButton} from '../controls/IconButton';
-import {AppText} from '../display/AppText';
+import {AppText, MaxFontScaleContext} from '../display/AppText';
 
 type Props = {title?: string; backAction?: 'back' | 'close'; trailing?: ReactNode};
 
@@ -18,14 +19,16 @@ export function ScreenHeader({title, backAction = 'back', trailing}: Props) {
         accessibilityLabel={t(`common.${backAction}`)}
         onPress={navigation.goBack}
       />
-      <View style={styles.title}>
-        {!!title && (
-          <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.trailing}>{trailing}</View>
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+        <View style={styles.title}>
+          {!!title && (
+            <AppText role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.trailing}>{trailing}</View>
+      </MaxFontScaleContext>
     </View>
   );
 }

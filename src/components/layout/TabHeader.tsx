@@ -5,6 +5,7 @@ import {useUnreadCountText} from '../../hooks/useNotifications';
 import {useProfile} from '../../hooks/useProfile';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {IconButton} from '../controls/IconButton';
 import {Touchable} from '../controls/Touchable';
 import {AppText} from '../display/AppText';
@@ -23,7 +24,7 @@ export function TabHeader({title}: Props) {
         role="heading"
         variant="title"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}

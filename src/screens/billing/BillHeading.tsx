@@ -6,6 +6,7 @@ import {useBillSubject} from '../../hooks/useBills';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {spacing} from '../../theme/metrics';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {joinDetails} from '../../utils/text';
 
 type Props = {bill: Bill};
@@ -29,7 +30,7 @@ export function BillHeading({bill}: Props) {
         variant="display"
         color={isVoid ? 'textMuted' : 'text'}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={isVoid && styles.voidAmount}
       >
         {formatAmount(calculateBillTotals(bill).total)}

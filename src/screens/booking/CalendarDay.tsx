@@ -5,6 +5,7 @@ import {AppText} from '../../components/display/AppText';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {radius, sizes} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
+import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 
 const DAY_COLORS = {
   selected: {fill: 'primary', text: 'onPrimary'},
@@ -35,7 +36,11 @@ export function CalendarDay({date, marking, onPress}: Props) {
       style={styles.day}
     >
       <View style={[styles.circle, {backgroundColor: colors[fill]}]}>
-        <AppText weight={marking ? 600 : 400} color={text} maxFontSizeMultiplier={1.4}>
+        <AppText
+          weight={marking ? 600 : 400}
+          color={text}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {date.day}
         </AppText>
       </View>
