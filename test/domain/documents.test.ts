@@ -38,7 +38,18 @@ const DOCUMENT_TYPES = {
   asset: {
     schema: assetSchema,
     document: {...ASSET, createdAt: TIMESTAMP},
-    optionalFields: ['brand', 'installDate', 'address', 'serviceIntervalMonths', 'lastServiceAt'],
+    optionalFields: [
+      'brand',
+      'model',
+      'serialNumber',
+      'installDate',
+      'locationNote',
+      'address',
+      'serviceIntervalMonths',
+      'lastServiceAt',
+      'lastMaintenanceAt',
+      'latestRequestId',
+    ],
     invalidFields: {type: 'boiler', installDate: '16/06/2024', serviceIntervalMonths: 0},
   },
   request: {
@@ -57,7 +68,14 @@ const DOCUMENT_TYPES = {
       createdAt: TIMESTAMP,
       updatedAt: TIMESTAMP,
     },
-    optionalFields: ['description', 'slotId', 'assetType', 'technicianName', 'cancelReason'],
+    optionalFields: [
+      'description',
+      'slotId',
+      'assetNickname',
+      'assetType',
+      'technicianName',
+      'cancelReason',
+    ],
     invalidFields: {status: 'on_hold', serviceType: 'cleaning', slotStart: '2027-01-12'},
   },
   statusEvent: {
@@ -119,13 +137,22 @@ const DOCUMENT_TYPES = {
   provider: {
     schema: providerSchema,
     document: {id: 'provider', name: 'Prairie Water Services', timeZone: 'America/Chicago'},
-    optionalFields: ['taxId', 'supportPhone', 'paymentInstructions', 'termsUrl'],
+    optionalFields: [
+      'address',
+      'taxId',
+      'supportPhone',
+      'supportEmail',
+      'openingHours',
+      'paymentInstructions',
+      'privacyPolicyUrl',
+      'termsUrl',
+    ],
     invalidFields: {timeZone: 'Central'},
   },
 };
 
 describe.each(Object.entries(DOCUMENT_TYPES))('the %s schema', (_name, documentType) => {
-  const {schema, document, optionalFields, invalidFields} = documentType;
+  const {schema, document, invalidFields} = documentType;
 
   function getInvalidFields(input) {
     return schema.safeParse(input).error?.issues.map(issue => issue.path[0]);
@@ -133,12 +160,6 @@ describe.each(Object.entries(DOCUMENT_TYPES))('the %s schema', (_name, documentT
 
   it('reports each missing required field', () => {
     expect(getInvalidFields({}).sort()).toEqual(Object.keys(document).sort());
-  });
-
-  it('parses null optional fields like absent ones', () => {
-    const nullFields = Object.fromEntries(optionalFields.map(field => [field, null]));
-
-    expect(schema.parse({...document, ...nullFields})).toEqual(schema.parse(document));
   });
 
   it('parses the JSON of its own output', () => {
@@ -154,6 +175,16 @@ describe.each(Object.entries(DOCUMENT_TYPES))('the %s schema', (_name, documentT
   it.each(Object.entries(invalidFields))('rejects %s = %s', (field, value) => {
     expect(getInvalidFields({...document, [field]: value})).toEqual([field]);
   });
+});
+
+it.each(
+  Object.entries(DOCUMENT_TYPES).flatMap(([name, {optionalFields}]) =>
+    optionalFields.map(field => [name, field]),
+  ),
+)('parses a null %s.%s as undefined', (name, field) => {
+  const {schema, document} = DOCUMENT_TYPES[name];
+
+  expect(schema.parse({...document, [field]: null})).toHaveProperty(field, undefined);
 });
 
 it('defaults pushTokens to an empty array', () => {

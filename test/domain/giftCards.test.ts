@@ -3,7 +3,6 @@ import {
   getCalendarDate,
   getGiftCardErrorCode,
   getGiftCardStatus,
-  isBillPayable,
 } from '@permea/domain';
 import {BILL, GIFT_CARD} from './fixtures';
 
@@ -44,18 +43,6 @@ describe('getGiftCardErrorCode', () => {
     expect(getGiftCardErrorCode({...GIFT_CARD, ...overrides}, BILL, '2027-03-01')).toBe(
       expectedCode,
     );
-  });
-});
-
-describe('isBillPayable', () => {
-  it.each([
-    [{status: 'issued'}, true],
-    [{status: 'paid'}, false],
-    [{status: 'void'}, false],
-    [{giftCardApplied: 68.19}, true],
-    [{giftCardApplied: 68.2}, false],
-  ])('for a bill with %j returns %s', (overrides, expected) => {
-    expect(isBillPayable({...BILL, ...overrides})).toBe(expected);
   });
 });
 

@@ -3,6 +3,7 @@ import {
   isModifiableStatus,
   isOpenStatus,
   isValidStatusTransition,
+  isVisitMissed,
   OPEN_STATUSES,
   requestStatusSchema,
 } from '@permea/domain';
@@ -39,4 +40,15 @@ it.each([
   );
 
   expect(nextStatuses).toEqual(expectedStatuses);
+});
+
+it.each([
+  [999, []],
+  [1000, ['requested', 'confirmed', 'assigned']],
+])('with slotEnd 1000 and nowMs %i, treats a visit as missed in %j', (nowMs, expectedStatuses) => {
+  const missedStatuses = ALL_STATUSES.filter(status =>
+    isVisitMissed({status, slotEnd: 1000}, nowMs),
+  );
+
+  expect(missedStatuses).toEqual(expectedStatuses);
 });

@@ -110,13 +110,16 @@ describe.each([
   'signInCodes',
   'rateLimits',
 ])('server-only documents in %s', collectionPath => {
+  // A rule could identify the owner by the document id or by the userId field.
+  const documentPath = `${collectionPath}/${OWNER_ID}`;
+
   beforeEach(async () => {
     await seedDocument('bills/bill-1', {userId: OWNER_ID});
-    await seedDocument(`${collectionPath}/private`, {userId: OWNER_ID});
+    await seedDocument(documentPath, {userId: OWNER_ID});
   });
 
   it.each(ALL_CLIENTS)('deny get to %s', name =>
-    assertFails(clients[name].doc(`${collectionPath}/private`).get()),
+    assertFails(clients[name].doc(documentPath).get()),
   );
 
   it.each(ALL_CLIENTS)('deny list to %s', name =>

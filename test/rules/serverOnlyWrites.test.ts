@@ -20,7 +20,7 @@ describe.each([
   ['giftCards/card-1', {balance: 500}],
   ['articles/article-1', {title: 'Changed'}],
   ['settings/provider', {supportPhone: '+12175550199'}],
-  ['accountResets/user-1', {resetAtMs: 0}],
+  [`accountResets/${OWNER_ID}`, {resetAtMs: 0}],
   ['assetTombstones/asset-1', {}],
   ['invoices/bill-1', {parties: {}}],
   ['requestReferences/SR-24117', {requestId: 'request-1'}],
