@@ -1,10 +1,10 @@
-import {DAY_MS, MINUTE_MS} from '@permea/domain';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@permea/domain';
 import {requestCode} from '../../../functions/src/auth/requestCode';
 import {calculateHmac} from '../../../functions/src/hmac';
 import {adminFirestore} from '../../helpers/admin';
 import {createAuthUser, generateDocumentId} from '../../helpers/seed';
 import {createFixedClockContext, createTestContext} from '../support/context';
-import {countOutcomes, expectErrorCode} from '../support/results';
+import {countOutcomes, expectErrorCode, ignoreCallableError} from '../support/results';
 import {createUnreachableMailer, startMailServer} from '../support/servers';
 
 const NOW_MS = Date.parse('2027-03-01T12:00Z');
@@ -79,21 +79,45 @@ it.each([
   },
 );
 
-it('sends at most 100 codes an hour for one IP address', async () => {
-  const calls = Array.from({length: 101}, (_, index) =>
-    requestCode(context, {email: `${index}${email}`}),
-  );
+describe('from one IP address', () => {
+  function requestCodes(addressCount) {
+    return countOutcomes(
+      Array.from({length: addressCount}, (_, index) =>
+        requestCode(context, {email: `${index}${email}`}),
+      ),
+    );
+  }
 
-  expect(await countOutcomes(calls)).toEqual({success: 100, rate_limited: 1});
+  it('sends at most 100 codes', async () => {
+    expect(await requestCodes(101)).toEqual({success: 100, rate_limited: 1});
+  });
+
+  it.each([
+    [HOUR_MS - 1, {rate_limited: 1}],
+    [HOUR_MS, {success: 1}],
+  ])('responds to a 101st request after %i ms with %j', async (delayMs, expectedOutcomes) => {
+    await requestCodes(100);
+
+    const call = requestCode(createFixedClockContext(context, NOW_MS + delayMs), {email});
+
+    expect(await countOutcomes([call])).toEqual(expectedOutcomes);
+  });
 });
 
 describe('when the SMTP server is down', () => {
-  it('rejects with mail_failed and logs the cause', async () => {
+  it('rejects with mail_failed', async () => {
     const mailer = await createUnreachableMailer();
 
     await expectErrorCode(requestCode({...context, mailer}, {email}), 'mail_failed');
+  });
 
-    expect(context.logger.error).toHaveBeenCalledTimes(1);
+  it('logs the cause', async () => {
+    const error = new Error('ECONNREFUSED');
+    context.mailer.send.mockRejectedValueOnce(error);
+
+    await requestCode(context, {email}).catch(ignoreCallableError);
+
+    expect(context.logger.error).toHaveBeenCalledWith(expect.any(String), error);
   });
 
   it('allows an immediate retry', async () => {

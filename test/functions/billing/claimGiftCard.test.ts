@@ -5,12 +5,13 @@ import {createFixedClockContext, createTestContext} from '../support/context';
 import {countOutcomes, expectErrorCode} from '../support/results';
 
 const UNKNOWN_CODE = '0000000000000000';
+const NOW_MS = Date.parse('2027-03-01T12:00Z');
 
 let context;
 
 beforeAll(() => seedProvider());
 beforeEach(() => {
-  context = createTestContext();
+  context = createFixedClockContext(createTestContext(), NOW_MS);
 });
 
 function claimUnknownCodes(claimCount) {
@@ -56,15 +57,16 @@ it('looks up at most 10 concurrent unknown codes', async () => {
   expect(await claimUnknownCodes(12)).toEqual({gift_card_not_found: 10, rate_limited: 2});
 });
 
-it('accepts a claim again an hour after 10 failures', async () => {
-  const {id, code} = await seedGiftCard();
+it.each([
+  [HOUR_MS - 1, {rate_limited: 1}],
+  [HOUR_MS, {success: 1}],
+])('responds to a claim %i ms after 10 failures with %j', async (delayMs, expectedOutcomes) => {
+  const {code} = await seedGiftCard();
   await claimUnknownCodes(10);
 
-  const output = await claimGiftCard(createFixedClockContext(context, Date.now() + HOUR_MS), {
-    code,
-  });
+  const call = claimGiftCard(createFixedClockContext(context, NOW_MS + delayMs), {code});
 
-  expect(output).toEqual({giftCardId: id});
+  expect(await countOutcomes([call])).toEqual(expectedOutcomes);
 });
 
 it('does not count a successful claim against the limit', async () => {

@@ -45,6 +45,22 @@ it('writes the asset, address, reference, amounts and status of a bill', async (
   ]);
 });
 
+it('writes the calculated total when the stored total differs', async () => {
+  await seedBill({userId, issuedAt, total: 99});
+
+  expect(await getDataRows()).toEqual([expect.stringMatching(/,68\.20,Unpaid$/)]);
+});
+
+it('logs a stored total that differs from the calculated total', async () => {
+  await seedBill({id: 'bill-99', userId, issuedAt, total: 99});
+
+  await getBillsCsv(context, {year: 2027});
+
+  expect(context.logger.warn).toHaveBeenCalledWith(
+    'billId bill-99 has stored total 99 and calculated total 68.2',
+  );
+});
+
 it("selects the year in the provider's time zone, oldest first", async () => {
   const times = ['2028-01-01T00:00', '2027-12-31T23:59', '2027-01-01T00:00', '2026-12-31T23:59'];
   await Promise.all(times.map(time => seedBill({userId, issuedAt: Date.parse(`${time}-06:00`)})));

@@ -83,15 +83,43 @@ it('replaces the payment instructions on a void invoice', async () => {
   expect(pageText).not.toContain('Pay by bank transfer.');
 });
 
-it('paginates 60 lines, with the table header and a page number on each page', async () => {
-  const descriptions = Array.from({length: 60}, (_, index) => `Part-${index}`);
+it('shows the calculated total when the stored total differs', async () => {
+  const [pageText] = await getPageTexts({total: 99});
 
-  const pageTexts = await getPageTexts({items: descriptions.map(createItem)});
+  expect(pageText).toContain('Total (USD) $68.20');
+});
 
-  expect(pageTexts.join(' ').match(/Part-\d+/g)).toEqual(descriptions);
-  expect(pageTexts).toEqual(
-    [1, 2, 3].map(pageNumber => expect.stringMatching(`Unit price.*Page ${pageNumber} of 3`)),
+it('logs a stored total that differs from the calculated total', async () => {
+  await createInvoiceFile({id: 'bill-99', total: 99});
+
+  expect(context.logger.warn).toHaveBeenCalledWith(
+    'billId bill-99 has stored total 99 and calculated total 68.2',
   );
+});
+
+describe('an invoice of 60 lines', () => {
+  const descriptions = Array.from({length: 60}, (_, index) => `Part-${index}`);
+  let pageTexts;
+
+  beforeAll(async () => {
+    pageTexts = await getPageTexts({items: descriptions.map(createItem)});
+  });
+
+  it('shows each line once, in order', () => {
+    expect(pageTexts.join(' ').match(/Part-\d+/g)).toEqual(descriptions);
+  });
+
+  it('repeats the table header on each page', () => {
+    expect(pageTexts).toEqual(Array(3).fill(expect.stringContaining('Unit price')));
+  });
+
+  it('numbers each page', () => {
+    expect(pageTexts.map(text => text.match(/Page \d of \d/)?.[0])).toEqual([
+      'Page 1 of 3',
+      'Page 2 of 3',
+      'Page 3 of 3',
+    ]);
+  });
 });
 
 it('embeds glyphs for Devanagari and the rupee sign', async () => {

@@ -16,11 +16,14 @@ import {ignoreCallableError} from '../support/results';
 
 beforeAll(() => seedProvider());
 
+async function getRedemptions() {
+  const {docs} = await adminFirestore.collectionGroup('redemptions').get();
+  return docs.map(snapshot => snapshot.data());
+}
+
 async function expectValueConserved({id, initialValue}) {
   const {balance} = await getGiftCard(id);
-  const {docs} = await adminFirestore.collectionGroup('redemptions').get();
-  const redeemedCents = docs
-    .map(snapshot => snapshot.data())
+  const redeemedCents = (await getRedemptions())
     .filter(redemption => redemption.giftCardId === id && !redemption.refundedAt)
     .reduce((sum, redemption) => sum + convertToCents(redemption.amount), 0);
 
@@ -82,6 +85,12 @@ it("conserves each card's value over any sequence of apply, retry and void", asy
   );
 
   await fc.assert(property, {seed: 1, numRuns: 8, endOnFailure: true});
+
+  // The property also holds if nothing is redeemed or nothing is refunded.
+  const states = (await getRedemptions()).map(({refundedAt}) =>
+    refundedAt ? 'refunded' : 'redeemed',
+  );
+  expect(new Set(states)).toEqual(new Set(['redeemed', 'refunded']));
 });
 
 it("conserves a card's value over 20 concurrent applications to two bills", async () => {

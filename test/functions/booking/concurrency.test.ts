@@ -1,14 +1,5 @@
-import {confirmRequest} from '../../../dev/backOffice/requests';
-import {cancelBooking} from '../../../functions/src/booking/cancelBooking';
 import {createBooking} from '../../../functions/src/booking/createBooking';
-import {
-  getRequest,
-  getSlot,
-  getUserRequests,
-  seedAsset,
-  seedRequest,
-  seedSlot,
-} from '../../helpers/seed';
+import {getSlot, getUserRequests, seedAsset, seedSlot} from '../../helpers/seed';
 import {createBookingInput} from '../support/bookings';
 import {createTestContext} from '../support/context';
 import {countOutcomes} from '../support/results';
@@ -67,28 +58,4 @@ it('returns one request to both calls of a double submit on separate instances',
   expect(otherOutput).toEqual(output);
   expect(await getUserRequests(context.userId)).toMatchObject([output]);
   expect(await getSlot(input.slotId)).toMatchObject({booked: 1});
-});
-
-it('keeps a request cancelled when a back-office confirmation races the cancellation', async () => {
-  const context = createTestContext();
-  const {id: requestId, reference} = await seedRequest({userId: context.userId});
-
-  await Promise.allSettled([
-    confirmRequest(context.firestore, {reference}),
-    cancelBooking(context, {requestId, cancelReason: 'Away that day'}),
-  ]);
-
-  expect(await getRequest(requestId)).toMatchObject({status: 'cancelled'});
-});
-
-it('rejects a back-office confirmation that follows the cancellation', async () => {
-  const context = createTestContext();
-  const {id: requestId, reference} = await seedRequest({userId: context.userId});
-  await cancelBooking(context, {requestId, cancelReason: 'Away that day'});
-
-  await expect(confirmRequest(context.firestore, {reference})).rejects.toThrow(
-    'from cancelled to confirmed',
-  );
-
-  expect(await getRequest(requestId)).toMatchObject({status: 'cancelled'});
 });

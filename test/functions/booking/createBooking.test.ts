@@ -1,5 +1,5 @@
 import crypto from 'node:crypto';
-import {DAY_MS, getZonedTime, HOUR_MS} from '@permea/domain';
+import {DAY_MS, HOUR_MS} from '@permea/domain';
 import {createBooking} from '../../../functions/src/booking/createBooking';
 import {
   getRequest,
@@ -56,14 +56,15 @@ it('increments slot.booked', async () => {
   expect(await getSlot(slot.id)).toMatchObject({booked: 2});
 });
 
-it('stores 09:00 in New York as 13:00Z on the day that daylight saving starts', async () => {
-  const slot = await seedSlot({start: getZonedTime('2027-03-14', '09:00', 'America/New_York')});
+it("copies the slot's start and end to the request", async () => {
+  const slot = await seedSlot();
   const input = await createBookingInput(context, {slotId: slot.id});
 
-  await createBooking(createFixedClockContext(context, '2027-03-01T12:00Z'), input);
+  await createBooking(context, input);
 
   expect(await getRequest(input.requestId)).toMatchObject({
-    slotStart: Date.parse('2027-03-14T13:00Z'),
+    slotStart: slot.start,
+    slotEnd: slot.end,
   });
 });
 

@@ -12,6 +12,8 @@ import {createTestContext} from '../support/context';
 
 const context = createTestContext();
 
+afterEach(() => jest.restoreAllMocks());
+
 /** Seeds a request without the optional fields, whose asset points to another request. */
 async function seedBackOfficeRequest(fields) {
   const request = await seedRequest({
@@ -34,6 +36,18 @@ it('sets latestRequestId for an open request', async () => {
 
 it('keeps latestRequestId for a request that has closed', async () => {
   const request = await seedBackOfficeRequest({status: 'cancelled'});
+
+  await linkRequestToAsset(context, {requestId: request.id});
+
+  expect(await getAsset(request.assetId)).toMatchObject({latestRequestId: 'other-request'});
+});
+
+it('keeps latestRequestId for a request that closes just before the transaction', async () => {
+  const request = await seedBackOfficeRequest({status: 'confirmed'});
+  jest.spyOn(context.firestore, 'runTransaction').mockImplementationOnce(async updateFunction => {
+    await updateDocument(`requests/${request.id}`, {status: 'cancelled'});
+    return context.firestore.runTransaction(updateFunction);
+  });
 
   await linkRequestToAsset(context, {requestId: request.id});
 

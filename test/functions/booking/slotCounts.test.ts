@@ -19,13 +19,16 @@ const stepArbitrary = fc.record({
   slotIndex: fc.nat(2),
 });
 
-async function checkSlotCounts(steps) {
+async function checkSlotCounts(steps, succeededOperations) {
   const context = createTestContext();
   const slots = await Promise.all([1, 1, 2].map(capacity => seedSlot({capacity})));
 
   for (const {operation, requestIndex, slotIndex} of steps) {
     const ids = {requestId: `${context.userId}-${requestIndex}`, slotId: slots[slotIndex].id};
-    await OPERATIONS[operation](context, ids).catch(ignoreCallableError);
+    await OPERATIONS[operation](context, ids).then(
+      () => succeededOperations.add(operation),
+      ignoreCallableError,
+    );
   }
 
   const requests = await getUserRequests(context.userId);
@@ -40,10 +43,13 @@ async function checkSlotCounts(steps) {
 
 it('keeps slot.booked equal to the count of its requests that are not cancelled', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, {minLength: 20, maxLength: 30});
+  const succeededOperations = new Set();
+  const property = fc.asyncProperty(stepsArbitrary, steps =>
+    checkSlotCounts(steps, succeededOperations),
+  );
 
-  await fc.assert(fc.asyncProperty(stepsArbitrary, checkSlotCounts), {
-    seed: 1,
-    numRuns: 8,
-    endOnFailure: true,
-  });
+  await fc.assert(property, {seed: 1, numRuns: 8, endOnFailure: true});
+
+  // The property also holds if every operation is rejected.
+  expect(succeededOperations).toEqual(new Set(['book', 'reschedule', 'cancel']));
 });
