@@ -1,3 +1,8 @@
+// The app reads the device's time zone and language. UTC differs from the provider's time zone.
+process.env.TZ = 'UTC';
+// Node reads the locale at start-up, so this applies to the workers but not under --runInBand.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 function createNodeProject(name) {
   return {
     displayName: name,
