@@ -149,18 +149,26 @@ it.each([
   },
 );
 
-it('applies the card that is selected after a failed attempt', async () => {
-  await seedGiftCard({userId: user.id, expiresAt: '2098-12-31'});
-  await seedGiftCard({userId: user.id, balance: 35});
-  await openSheet();
-  failNextCall('applyGiftCard');
-  await pressButton('Apply $20.00');
-  await screen.findByText('Something went wrong on our side.');
+describe('choosing another card after a failed attempt', () => {
+  beforeEach(async () => {
+    await seedGiftCard({userId: user.id, expiresAt: '2098-12-31'});
+    await seedGiftCard({userId: user.id, balance: 35});
+    await openSheet();
+    failNextCall('applyGiftCard');
+    await pressButton('Apply $20.00');
+    await screen.findByRole('button', {name: 'Retry'});
+    await pressRadio(/Covers \$35\.00/);
+  });
 
-  await pressRadio(/Covers \$35\.00/);
-  await pressButton('Apply $35.00');
+  it("hides the attempt's Retry", () => {
+    expect(screen.queryByRole('button', {name: 'Retry'})).not.toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('$35.00 was paid from your gift card.')).toBeOnTheScreen();
+  it('applies the chosen card', async () => {
+    await pressButton('Apply $35.00');
+
+    expect(await screen.findByText('$35.00 was paid from your gift card.')).toBeOnTheScreen();
+  });
 });
 
 it("shows a card's live state after the server refuses it", async () => {

@@ -110,8 +110,6 @@ describe('step 2', () => {
 
 describe('step 3', () => {
   beforeEach(() => renderWithDraft(user, draft, 'BookingSlot'));
-  // Sets the app's clock back to the real time.
-  afterEach(returnToForeground);
 
   it('preselects the first bookable day', async () => {
     const [firstBookableDay] = await screen.findAllByRole('radio', {disabled: false});
@@ -205,6 +203,17 @@ describe('steps 4 and 5', () => {
     await renderWithDraft(user, draft, 'BookingContact');
 
     expect(await screen.findByLabelText('Street address')).toHaveDisplayValue('4 Mill Lane');
+  });
+
+  it("follows a change of the profile's address after only the phone was edited", async () => {
+    await renderWithDraft(user, draft, 'BookingContact');
+    await fillField('Contact phone', '2175550199');
+    await pressButton('Continue');
+    await screen.findByText('All correct?');
+
+    await updateDocument(`users/${user.id}`, {address: OTHER_ADDRESS});
+
+    expect(await screen.findByText('4 Mill Lane')).toBeOnTheScreen();
   });
 
   it('does not carry a typed address over to an asset at another site', async () => {

@@ -1,6 +1,7 @@
 import {HOUR_MS} from '@permea/domain';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {disableNetwork} from 'firebase/firestore';
+import {AccessibilityInfo} from 'react-native';
 import {deleteLabelledSlots, seedLabelledSlot} from '../../helpers/labelledSlots';
 import {
   createTestUser,
@@ -13,8 +14,11 @@ import {
   disconnectNetwork,
   dropNextResponse,
   failNextCall,
+  fillField,
   firebase,
+  interceptNextCall,
   pressButton,
+  spyOnErrorLog,
   withholdNextResponse,
 } from '../helpers';
 import {
@@ -24,6 +28,9 @@ import {
   selectSlot,
   waitForStoredRequest,
 } from './bookingHelpers';
+
+const FAILURE_MESSAGE =
+  'Your request may not have reached us. Submitting again will not book twice.';
 
 let user;
 let asset;
@@ -37,6 +44,24 @@ beforeEach(async () => {
 
 afterEach(deleteLabelledSlots);
 
+async function submitBooking() {
+  await pressButton('Submit request');
+  await screen.findByText('Booking sent');
+}
+
+/** Submits, answers the call with HTTP 500, and returns the `requestId` that it sent. */
+async function failSubmission() {
+  spyOnErrorLog();
+  let requestId;
+  interceptNextCall('createBooking', async (_, input) => {
+    requestId = input.requestId;
+    return new Response(null, {status: 500});
+  });
+  await pressButton('Submit request');
+  await screen.findByRole('button', {name: 'Retry'});
+  return requestId;
+}
+
 describe('submitting a booking', () => {
   beforeEach(async () => {
     const draft = {
@@ -49,10 +74,16 @@ describe('submitting a booking', () => {
     await screen.findByText(slot.dateLabel);
   });
 
-  it('stores the draft as a request and opens it', async () => {
+  it('opens the new request', async () => {
     await pressButton('Submit request');
 
-    expect(await screen.findByText('Booking sent')).toBeOnTheScreen();
+    const {reference} = await waitForStoredRequest(user.id);
+    expect(await screen.findByRole('heading', {name: reference})).toBeOnTheScreen();
+  });
+
+  it('stores the draft as a request', async () => {
+    await submitBooking();
+
     expect(await waitForStoredRequest(user.id)).toMatchObject({
       assetId: asset.id,
       serviceType: 'repair',
@@ -62,13 +93,20 @@ describe('submitting a booking', () => {
     });
   });
 
-  it('goes back from the new request to Home, which has no unfinished booking', async () => {
-    await pressButton('Submit request');
-    await screen.findByText('Booking sent');
+  it('goes back from the new request to Home', async () => {
+    await submitBooking();
 
     await pressButton('Back');
 
     expect(await screen.findByText('Hello, Asha')).toBeOnTheScreen();
+  });
+
+  it('leaves no unfinished booking on Home', async () => {
+    await submitBooking();
+
+    await pressButton('Back');
+
+    await screen.findByText('Open requests');
     expect(screen.queryByText('Finish your booking')).not.toBeOnTheScreen();
   });
 
@@ -120,6 +158,46 @@ describe('submitting a booking', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Booking sent')).toBeOnTheScreen();
+  });
+
+  it('sends the same requestId on Retry', async () => {
+    const firstRequestId = await failSubmission();
+
+    await pressButton('Retry');
+
+    await screen.findByText('Booking sent');
+    expect((await waitForStoredRequest(user.id)).id).toBe(firstRequestId);
+  });
+
+  it('sends a new requestId after an edit', async () => {
+    const firstRequestId = await failSubmission();
+    await pressButton('Change address and phone');
+    await fillField('City', 'Decatur');
+    await pressButton('Continue');
+
+    await submitBooking();
+
+    expect((await waitForStoredRequest(user.id)).id).not.toBe(firstRequestId);
+  });
+
+  it('keeps a warning on the review step after a failure', async () => {
+    await failSubmission();
+
+    expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('shows no warning before a failure', () => {
+    expect(screen.queryByText(FAILURE_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  it('announces the warning to VoiceOver', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await failSubmission();
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(FAILURE_MESSAGE),
+    );
   });
 
   it('creates one request when the response is lost before the listener reports it', async () => {

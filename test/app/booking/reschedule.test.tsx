@@ -62,16 +62,22 @@ it('reschedules on Retry after a server error', async () => {
   expect(await screen.findByText('You picked a new time.')).toBeOnTheScreen();
 });
 
-it('returns to the request with one new event when the response is lost', async () => {
-  await selectSlot(newSlot);
-  await disableNetwork(firebase.firestore);
-  dropNextResponse('rescheduleBooking');
+describe('when the response is lost before the listener reports the move', () => {
+  beforeEach(async () => {
+    await selectSlot(newSlot);
+    await disableNetwork(firebase.firestore);
+    dropNextResponse('rescheduleBooking');
+    await pressButton('Confirm new time');
+    await screen.findByText('You picked a new time.');
+  });
 
-  await pressButton('Confirm new time');
+  it('stores one new event', async () => {
+    expect(await getStatusEvents(request.id)).toHaveLength(2);
+  });
 
-  expect(await screen.findByText('You picked a new time.')).toBeOnTheScreen();
-  expect(await getStatusEvents(request.id)).toHaveLength(2);
-  await waitFor(() => expect(screen.queryByText('Retry')).not.toBeOnTheScreen());
+  it('returns to the request without Retry', async () => {
+    await waitFor(() => expect(screen.queryByText('Retry')).not.toBeOnTheScreen());
+  });
 });
 
 it('shows no error when the response is lost after the listener reports the move', async () => {

@@ -10,14 +10,17 @@ export function restoreFetch() {
 /** Answers the next request to the callable `name` with `handler`, which may forward it. */
 export function interceptNextCall(
   name: string,
-  handler: (forwardRequest: () => Promise<Response>) => Promise<Response>,
+  handler: (
+    forwardRequest: () => Promise<Response>,
+    input: Record<string, unknown>,
+  ) => Promise<Response>,
 ) {
   globalThis.fetch = (url, options) => {
     if (!String(url).endsWith(`/${name}`)) {
       return originalFetch(url, options);
     }
     globalThis.fetch = originalFetch;
-    return handler(() => originalFetch(url, options));
+    return handler(() => originalFetch(url, options), JSON.parse(options.body).data);
   };
 }
 
