@@ -10,7 +10,15 @@ import {
   seedRequest,
   seedStatusEvent,
 } from '../../helpers/seed';
-import {disconnectNetwork, pressButton, pressTab, renderApp, waitForSharedFile} from '../helpers';
+import {
+  disconnectNetwork,
+  expireSession,
+  pressButton,
+  pressTab,
+  renderApp,
+  signInAs,
+  waitForSharedFile,
+} from '../helpers';
 import {renderRequest} from './renderRequest';
 
 describe('timeline', () => {
@@ -73,6 +81,38 @@ describe('timeline', () => {
   });
 });
 
+describe('slot', () => {
+  const slotStart = Date.parse('2099-01-13T10:00-06:00');
+
+  it('shows the date', async () => {
+    await renderRequest({slotStart});
+
+    expect(screen.getByText('Tue, 13 January')).toBeOnTheScreen();
+  });
+
+  it("labels the time with the provider's time zone on a device in another", async () => {
+    await renderRequest({slotStart});
+
+    expect(await screen.findByText('10:00 AM – 12:00 PM CST')).toBeOnTheScreen();
+  });
+
+  describe("on a device in the provider's time zone", () => {
+    let offsetSpy;
+
+    beforeEach(() => {
+      offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(360);
+    });
+
+    afterEach(() => offsetSpy.mockRestore());
+
+    it('shows the time without a label', async () => {
+      await renderRequest({slotStart});
+
+      expect(await screen.findByText('10:00 AM – 12:00 PM')).toBeOnTheScreen();
+    });
+  });
+});
+
 describe('content', () => {
   it('shows the description, address and phone', async () => {
     await renderRequest({description: 'Low flow since Monday.'});
@@ -80,6 +120,12 @@ describe('content', () => {
     expect(screen.getByText('Low flow since Monday.')).toBeOnTheScreen();
     expect(screen.getByText('18 Lakeview Road')).toBeOnTheScreen();
     expect(screen.getByText('Springfield 62704 · +12175550142')).toBeOnTheScreen();
+  });
+
+  it("prefers the asset's current nickname to the request's copy", async () => {
+    await renderRequest({assetNickname: 'Old RO'});
+
+    expect(await screen.findByText('Kitchen RO')).toBeOnTheScreen();
   });
 
   it('hides the booking confirmation when the status changes', async () => {
@@ -102,15 +148,33 @@ describe('content', () => {
 
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
   });
+});
 
-  it('opens from a permea://requests/<id> link', async () => {
-    const user = await createTestUser();
-    const {id, reference} = await seedRequest({userId: user.id});
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`permea://requests/${id}`);
+describe('a launch from a permea://requests/<id> link', () => {
+  let user;
 
+  beforeEach(async () => {
+    user = await createTestUser();
+    const {id} = await seedRequest({userId: user.id, reference: 'SR-24117'});
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(`permea://requests/${id}`);
     await renderApp(user);
+  });
 
-    expect(await screen.findByRole('heading', {name: reference})).toBeOnTheScreen();
+  afterEach(() => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  });
+
+  it('opens the request', async () => {
+    expect(await screen.findByRole('heading', {name: 'SR-24117'})).toBeOnTheScreen();
+  });
+
+  it('opens Home for the next account', async () => {
+    await screen.findByRole('heading', {name: 'SR-24117'});
+    await expireSession(user);
+
+    await signInAs(await createTestUser({fullName: 'Sam Carter'}));
+
+    expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
   });
 });
 
