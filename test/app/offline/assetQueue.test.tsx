@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
+import * as assetService from '../../../src/services/assets';
 import {adminFirestore} from '../../helpers/admin';
 import {
   createTestUser,
+  generateDocumentId,
   getAsset,
   getUserAssets,
   seedAsset,
@@ -18,6 +20,7 @@ import {
   renderApp,
   reportNetworkConnected,
   restartApp,
+  spyOnErrorLog,
 } from '../helpers';
 
 let user;
@@ -103,6 +106,26 @@ it('sends the mutations in order on reconnect', async () => {
   expect(await getUserAssets(user.id)).toMatchObject([{nickname: 'Plant skid', model: 'Second'}]);
 });
 
+it('sends a queue that was stored in format version 1', async () => {
+  const assetId = generateDocumentId();
+  const mutation = {
+    id: 'mutation',
+    kind: 'create',
+    assetId,
+    fields: {type: 'skid', nickname: 'Plant skid'},
+    changedKeys: [],
+  };
+  await AsyncStorage.setItem(
+    getQueueKey(),
+    JSON.stringify({version: 1, state: {pendingMutations: [mutation], rejectedMutations: []}}),
+  );
+
+  await restartApp();
+  await flushQueue();
+
+  expect(await getAsset(assetId)).toMatchObject({nickname: 'Plant skid'});
+});
+
 it('duplicates nothing when a create is replayed', async () => {
   await addUnsyncedAsset('Plant skid');
 
@@ -133,6 +156,36 @@ it("keeps another device's edit to a different field", async () => {
   await flushQueue();
 
   expect(await getAsset(asset.id)).toMatchObject({model: 'PureFlow 700', brand: 'Northfield'});
+});
+
+describe('a mutation that fails with a transient error', () => {
+  const RETRY_DELAY_MS = 5_000;
+  const originalSetTimeout = globalThis.setTimeout;
+  let sendSpy;
+
+  beforeEach(() => {
+    spyOnErrorLog();
+    sendSpy = jest
+      .spyOn(assetService, 'sendAssetMutation')
+      .mockRejectedValueOnce(new Error('Injected failure'));
+    // Skips only the retry delay: Jest's fake timers would also stop Firestore's transport.
+    globalThis.setTimeout = (callback, delayMs, ...args) =>
+      originalSetTimeout(callback, delayMs === RETRY_DELAY_MS ? 0 : delayMs, ...args);
+  });
+
+  afterEach(() => {
+    sendSpy.mockRestore();
+    globalThis.setTimeout = originalSetTimeout;
+  });
+
+  it('is sent again', async () => {
+    await addUnsyncedAsset('Plant skid');
+
+    await flushQueue();
+
+    expect(sendSpy).toHaveBeenCalledTimes(2);
+    expect(await findStoredAssets('Plant skid')).toHaveLength(1);
+  });
 });
 
 describe('a delete of an asset that has since been booked', () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {disableNetwork} from 'firebase/firestore';
+import * as connection from '../../../src/services/connection';
 import {createTestUser, seedAsset, seedBill, seedRequest, updateDocument} from '../../helpers/seed';
 import {
   disconnectNetwork,
@@ -66,11 +67,13 @@ describe('after a restart while offline', () => {
     expect(await screen.findByText('It hums.')).toBeOnTheScreen();
   });
 
-  it('shows a bill that was never opened', async () => {
-    await seedBill({userId: user.id});
-    await restartOffline('bills?unpaid');
+  it('shows a paid bill that was never opened', async () => {
+    await seedBill({userId: user.id, status: 'paid'});
+    await restartOffline('bills?all');
 
-    await pressButton(/\$68\.20 to pay/);
+    await pressTab('Requests');
+    await pressButton('Bills');
+    await pressButton(/\$68\.20/);
 
     expect(await screen.findByText('Sediment filter')).toBeOnTheScreen();
   });
@@ -99,12 +102,22 @@ describe('after a restart while offline', () => {
 
 describe('a change that happened during an outage', () => {
   let request;
+  let reachabilitySpy;
 
   beforeEach(async () => {
+    // An unreachable server would start the periodic reconnect, which also delivers the change.
+    reachabilitySpy = jest
+      .spyOn(connection, 'subscribeToServerReachability')
+      .mockImplementation((_, listener) => {
+        listener(true);
+        return () => {};
+      });
     request = await seedRequest({userId: user.id});
     await renderApp(user);
     await screen.findByText('Awaiting confirmation');
   });
+
+  afterEach(() => reachabilitySpy.mockRestore());
 
   it('shows after a reconnect', async () => {
     await disconnectNetwork();

@@ -1,13 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {
-  createTestUser,
-  generateDocumentId,
-  getAsset,
-  getUserAssets,
-  seedRequest,
-} from '../../helpers/seed';
+import {adminAuth} from '../../helpers/admin';
+import {createTestUser, generateDocumentId, getUserAssets, seedRequest} from '../../helpers/seed';
 import {
   device,
   disconnectNetwork,
@@ -16,12 +11,14 @@ import {
   fillRequiredAssetFields,
   findSignInButton,
   firebase,
+  interceptNextCall,
   pressButton,
   readStorageText,
   renderApp,
   reportNetworkConnected,
   restartApp,
   signInAs,
+  spyOnErrorLog,
   waitUntilStored,
 } from '../helpers';
 
@@ -30,6 +27,22 @@ let user;
 beforeEach(async () => {
   user = await createTestUser();
 });
+
+async function signInAsOtherUser() {
+  const otherUser = await createTestUser({fullName: 'Sam Carter'});
+  await signInAs(otherUser);
+  await screen.findByText('Add your first asset to book a service');
+  return otherUser;
+}
+
+/** Returns the text of every render during `action`, including renders that a later one replaces. */
+async function recordRenderedText(action) {
+  const renderSpy = jest.spyOn(Text.prototype, 'render');
+  await action();
+  const renderedText = renderSpy.mock.results.map(({value}) => value.props.children).join('\n');
+  renderSpy.mockRestore();
+  return renderedText;
+}
 
 describe("the asset form's draft", () => {
   beforeEach(async () => {
@@ -77,13 +90,6 @@ describe('a queued mutation of an expired session', () => {
     reportNetworkConnected();
   });
 
-  async function signInAsOtherUser() {
-    const otherUser = await createTestUser({fullName: 'Sam Carter'});
-    await signInAs(otherUser);
-    await screen.findByText('Add your first asset to book a service');
-    return otherUser;
-  }
-
   it('is sent when the same user signs in', async () => {
     await signInAs(user);
 
@@ -97,16 +103,38 @@ describe('a queued mutation of an expired session', () => {
     expect(await getUserAssets(user.id)).toHaveLength(1);
   });
 
-  it("is not rendered for another account, nor is the first account's other data", async () => {
-    const renderSpy = jest.spyOn(Text.prototype, 'render');
+  it('is not rendered for another account', async () => {
+    const renderedText = await recordRenderedText(signInAsOtherUser);
 
-    await signInAsOtherUser();
-
-    const renderedText = renderSpy.mock.results.map(({value}) => value.props.children).join('\n');
-    renderSpy.mockRestore();
     expect(renderedText).toContain('Hello, Sam');
-    expect(renderedText).not.toMatch(/Asha|Kitchen RO|Plant skid/);
+    expect(renderedText).not.toContain('Plant skid');
   });
+});
+
+it("renders none of an expired session's cached data for another account", async () => {
+  await seedRequest({userId: user.id});
+  await renderApp(user);
+  await waitUntilStored('assets?all', 'requests?open');
+  await expireSession(user);
+  await findSignInButton();
+
+  const renderedText = await recordRenderedText(signInAsOtherUser);
+
+  expect(renderedText).toContain('Hello, Sam');
+  expect(renderedText).not.toMatch(/Asha|Kitchen RO/);
+});
+
+it('shows Sign in when a callable rejects a disabled user', async () => {
+  spyOnErrorLog();
+  device.pushClient.token = generateDocumentId();
+  interceptNextCall('registerPushToken', async forwardRequest => {
+    await adminAuth.updateUser(user.id, {disabled: true});
+    return forwardRequest();
+  });
+
+  await renderApp(user);
+
+  expect(await screen.findByText(/Your session has expired/)).toBeOnTheScreen();
 });
 
 describe('sign-out', () => {
@@ -157,25 +185,4 @@ it('completes a sign-out that was interrupted before Auth removed the credential
   await renderApp(user);
 
   await waitFor(() => expect(firebase.auth.currentUser).toBeNull());
-});
-
-it('sends a queue that was stored in format version 1', async () => {
-  const assetId = generateDocumentId();
-  const mutation = {
-    id: 'mutation',
-    kind: 'create',
-    assetId,
-    fields: {type: 'skid', nickname: 'Plant skid'},
-    changedKeys: [],
-  };
-  await AsyncStorage.setItem(
-    `user/${user.id}/assetQueue`,
-    JSON.stringify({version: 1, state: {pendingMutations: [mutation], rejectedMutations: []}}),
-  );
-
-  await renderApp(user);
-
-  await waitFor(async () =>
-    expect(await getAsset(assetId)).toMatchObject({nickname: 'Plant skid'}),
-  );
 });
