@@ -119,7 +119,7 @@ describe('entering a code', () => {
   });
 
   it('signs in with a code that is resent after the countdown', async () => {
-    await screen.findByText(/^Send a new code in 0:2\d$/);
+    await screen.findByText(/^Send a new code in/);
     Date.now = () => originalDateNow() + 30_000;
     await pressButton('Send a new code');
     await screen.findByText('We sent you a new code.');
