@@ -1,13 +1,15 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   createTestUser,
   getAsset,
   getUserAssets,
   OTHER_ADDRESS,
   seedAsset,
+  seedNotification,
   seedRequest,
 } from '../../helpers/seed';
 import {
+  device,
   fillAddress,
   fillField,
   fillRequiredAssetFields,
@@ -108,6 +110,28 @@ describe('Add asset', () => {
     await pressButton('Add asset');
 
     expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('');
+  });
+
+  describe('when a screen above the edited form returns to Assets', () => {
+    beforeEach(async () => {
+      const {id: requestId} = await seedRequest({userId: user.id});
+      const {id: notificationId} = await seedNotification({userId: user.id, requestId});
+      await fillField('Nickname', 'Plant skid');
+      act(() => device.localNotifier.emitPress({notificationId, requestId}));
+      await pressButton(/Kitchen RO/);
+      await pressButton('Edit asset');
+      await pressButton('Save asset');
+    });
+
+    it('closes without asking', async () => {
+      expect(await screen.findByLabelText('Search assets')).toBeOnTheScreen();
+    });
+
+    it('keeps its draft', async () => {
+      await pressButton('Add asset');
+
+      expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Plant skid');
+    });
   });
 });
 

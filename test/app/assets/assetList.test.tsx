@@ -20,6 +20,14 @@ describe('Assets', () => {
     expect(nicknames.map(text => text.props.children)).toEqual(['unit 2', 'Unit 10']);
   });
 
+  it('shows the type and the model', async () => {
+    await seedAsset({userId: user.id, model: 'PureFlow 700'});
+
+    await renderApp(user, {name: 'Assets'});
+
+    expect(await screen.findByText('RO system · PureFlow 700')).toBeOnTheScreen();
+  });
+
   it("shows the last service date in the provider's time zone", async () => {
     await seedAsset({userId: user.id, lastServiceAt: Date.parse('2026-07-15T02:00Z')});
 

@@ -3,8 +3,10 @@ import {createTestUser, seedAsset, seedRequest} from '../../helpers/seed';
 import {
   expireSession,
   fillField,
+  fillRequiredAssetFields,
   pressButton,
   pressRadio,
+  pressTab,
   renderApp,
   restartApp,
   signInAs,
@@ -66,6 +68,24 @@ describe('a booking in progress', () => {
     await pressButton('Book service');
 
     expect(await screen.findByLabelText('Describe the problem')).toHaveDisplayValue('');
+  });
+});
+
+describe('a booking under a screen that returns to Assets', () => {
+  beforeEach(async () => {
+    await renderWithDraft(user, draft, 'BookingService', 'AssetAdd');
+    await fillRequiredAssetFields('Plant skid');
+    await pressButton('Save asset');
+  });
+
+  it('closes without asking', async () => {
+    expect(await screen.findByLabelText('Search assets')).toBeOnTheScreen();
+  });
+
+  it('keeps its draft', async () => {
+    await pressTab('Home');
+
+    expect(await screen.findByText('Finish your booking')).toBeOnTheScreen();
   });
 });
 

@@ -35,6 +35,31 @@ describe('the next appointment', () => {
     expect(await screen.findByText('Kitchen RO · Inspection')).toBeOnTheScreen();
   });
 
+  describe('with a request in progress whose slot has passed', () => {
+    beforeEach(() =>
+      seedRequest({
+        userId: user.id,
+        serviceType: 'repair',
+        status: 'in_progress',
+        slotStart: Date.now() - DAY_MS,
+      }),
+    );
+
+    it('is an upcoming request', async () => {
+      await seedRequest({userId: user.id, serviceType: 'inspection'});
+
+      await renderApp(user);
+
+      expect(await screen.findByText('Kitchen RO · Inspection')).toBeOnTheScreen();
+    });
+
+    it('is the request in progress when none is upcoming', async () => {
+      await renderApp(user);
+
+      expect(await screen.findByText('Kitchen RO · Repair')).toBeOnTheScreen();
+    });
+  });
+
   it('shows the empty state when no visit is booked', async () => {
     await seedAsset({userId: user.id});
 
@@ -52,6 +77,16 @@ describe('Needs your attention', () => {
     await renderApp(user);
 
     expect(await screen.findByText(/to pay/)).toHaveTextContent('$48.20 to pay');
+  });
+
+  it('omits an issued bill with a total of 0', async () => {
+    await seedBill({userId: user.id, discounts: [{label: 'Warranty', amount: 70}]});
+    await seedBill({userId: user.id});
+
+    await renderApp(user);
+
+    await screen.findByText('$68.20 to pay');
+    expect(screen.queryByText('$0.00 to pay')).not.toBeOnTheScreen();
   });
 
   it('lists an overdue asset', async () => {

@@ -1,4 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {doc, getDocFromServer} from 'firebase/firestore';
+import {subscribeToNewNotifications} from '../../../src/services/notifications';
 import {
   createAuthUser,
   createTestUser,
@@ -14,7 +16,9 @@ import {
   disconnectNetwork,
   expireSession,
   failNextCall,
+  fillField,
   findSignInButton,
+  firebase,
   interceptNextCall,
   pressButton,
   renderApp,
@@ -118,6 +122,56 @@ describe('push token', () => {
   });
 });
 
+describe('subscribeToNewNotifications', () => {
+  let userId;
+  let messages;
+  let unsubscribe;
+
+  beforeEach(async () => {
+    const user = await createTestUser();
+    userId = user.id;
+    messages = [];
+    await seedNotification({userId, title: 'Existing'});
+    unsubscribe = subscribeToNewNotifications(firebase, message => messages.push(message));
+    await signInAs(user);
+    // This read follows the subscription's first server snapshot on the same stream.
+    await getDocFromServer(doc(firebase.firestore, 'users', userId));
+  });
+
+  afterEach(() => unsubscribe());
+
+  async function receiveNotification(fields) {
+    await seedNotification({userId, ...fields});
+    await waitFor(() => expect(messages.at(-1)?.title).toBe(fields.title));
+  }
+
+  it('reports a new notification, but not one that predates the subscription', async () => {
+    const id = generateDocumentId();
+
+    await receiveNotification({id, title: 'New', body: 'Kitchen RO', requestId: 'request-1'});
+
+    expect(messages).toEqual([
+      {title: 'New', body: 'Kitchen RO', data: {notificationId: id, requestId: 'request-1'}},
+    ]);
+  });
+
+  it('reports each notification once', async () => {
+    await receiveNotification({title: 'First'});
+
+    await receiveNotification({title: 'Second'});
+
+    expect(messages).toMatchObject([{title: 'First'}, {title: 'Second'}]);
+  });
+
+  it('skips a notification that is already read', async () => {
+    await seedNotification({userId, title: 'Read', read: true});
+
+    await receiveNotification({title: 'Unread'});
+
+    expect(messages).toMatchObject([{title: 'Unread'}]);
+  });
+});
+
 describe('system notification', () => {
   let user;
   let data;
@@ -157,6 +211,21 @@ describe('system notification', () => {
     await renderApp(user);
 
     expect(await screen.findByRole('heading', {name: 'SR-70001'})).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet on a press', async () => {
+    await renderApp(user, {name: 'AssetAdd'});
+    await fillField('Nickname', 'Plant skid');
+    await pressButton('Close');
+    await screen.findByText('Discard your changes?');
+
+    act(() => device.localNotifier.emitPress(data));
+
+    await screen.findByRole('heading', {name: 'SR-70001'});
+    // On a phone, the modal of a hidden screen is still visible.
+    expect(
+      screen.queryByText('Discard your changes?', {includeHiddenElements: true}),
+    ).not.toBeOnTheScreen();
   });
 
   it('marks the notification read on a press', async () => {
