@@ -1,4 +1,4 @@
-import {normalizePhone, type Provider} from '@permea/domain';
+import type {Provider} from '@permea/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
@@ -7,15 +7,15 @@ import {AppText} from '../../components/display/AppText';
 import {GradientCard} from '../../components/display/GradientCard';
 import {IconLabel} from '../../components/display/IconLabel';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
+import {useProviderCall} from '../../hooks/useProviderCall';
 import {spacing} from '../../theme/metrics';
 
 type Props = {provider: Provider};
 
-export function ProviderContactCard({
-  provider: {name, openingHours, supportPhone, supportEmail},
-}: Props) {
+export function ProviderContactCard({provider: {name, openingHours, supportEmail}}: Props) {
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
+  const call = useProviderCall();
 
   return (
     <GradientCard>
@@ -27,14 +27,7 @@ export function ProviderContactCard({
           <IconLabel icon="clock-outline" text={openingHours} color="onGradientMuted" />
         )}
       </View>
-      {!!supportPhone && (
-        <Button
-          variant="onGradient"
-          icon="phone"
-          label={t('common.call', {phone: supportPhone})}
-          onPress={() => openUrl(`tel:${normalizePhone(supportPhone)}`)}
-        />
-      )}
+      {call && <Button variant="onGradient" icon="phone" {...call} />}
       {!!supportEmail && (
         <TextButton
           icon="email-outline"

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/controls/IconButton';
 import {SectionHeader} from '../../components/display/SectionHeader';
 import {Banner} from '../../components/feedback/Banner';
 import {QueryView} from '../../components/feedback/QueryView';
@@ -7,6 +8,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
 import {useProvider} from '../../hooks/useProvider';
+import {useProviderCall} from '../../hooks/useProviderCall';
 import {ProviderContactCard} from './ProviderContactCard';
 import {SafetySteps} from './SafetySteps';
 
@@ -14,10 +16,15 @@ import {SafetySteps} from './SafetySteps';
 export function UrgentHelpScreen() {
   const {t} = useTranslation();
   const providerQuery = useProvider();
+  const call = useProviderCall();
+  // On a short screen the contact card is below the viewport.
+  const callButton = call && (
+    <IconButton icon="phone" accessibilityLabel={call.label} onPress={call.onPress} />
+  );
 
   return (
     <Screen
-      header={<ScreenHeader title={t('support.urgent.title')} />}
+      header={<ScreenHeader title={t('support.urgent.title')} trailing={callButton} />}
       savedAt={providerQuery.savedAt}
     >
       <ScreenScrollView>
