@@ -5,7 +5,7 @@ import {
   signInCodeSchema,
   type CallableOutput,
 } from '@permea/domain';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -30,6 +30,7 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
   });
   const verificationRef = useRef<CallableOutput<'verifyCode'>>(undefined);
   const failedAttemptCountRef = useRef(0);
+  const [isCodeLocked, setIsCodeLocked] = useState(false);
   const showCodeError = createFieldErrorHandler(form, 'code');
 
   async function signInWithCode({code}: {code: string}): Promise<void> {
@@ -47,8 +48,9 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
     invalid_code(message) {
       failedAttemptCountRef.current += 1;
       // Past the limit, verifyCode answers invalid_code to the correct code too.
-      const isCodeLocked = failedAttemptCountRef.current >= SIGN_IN_CODE_MAX_ATTEMPT_COUNT;
-      showCodeError(isCodeLocked ? t('auth.code.tooManyAttempts') : message);
+      const isLimitReached = failedAttemptCountRef.current >= SIGN_IN_CODE_MAX_ATTEMPT_COUNT;
+      setIsCodeLocked(isLimitReached);
+      showCodeError(isLimitReached ? t('auth.code.tooManyAttempts') : message);
     },
     account_disabled: showCodeError,
   });
@@ -66,6 +68,7 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
       <Button
         label={t('auth.code.submit')}
         isBusy={submitCode.isPending}
+        isDisabled={isCodeLocked}
         onPress={submitCode.run}
       />
     </>
