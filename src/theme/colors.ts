@@ -78,6 +78,7 @@ export const darkColors: Colors = {
 
 export const gradients = {
   hero: {start: '#0A3A82', end: '#0A5AC0'},
+  cancelled: {start: '#2A3850', end: '#475871'},
   giftCard: {start: '#08454B', end: '#0B665F'},
 } as const;
 

@@ -18,7 +18,8 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: Props<Value>) {
-  const {colors} = useTheme();
+  const {colors, cardElevation} = useTheme();
+  const selectedStyle = {backgroundColor: colors.surfaceRaised, boxShadow: cardElevation.boxShadow};
   return (
     <View
       role="tablist"
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && {backgroundColor: colors.surfaceRaised}]}
+            style={[styles.segment, isSelected && selectedStyle]}
           >
             <AppText
               weight={500}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useAssetOpenRequest} from '../../hooks/useRequests';
 import {useServiceSchedule} from '../../hooks/useServiceSchedule';
 import type {LocalAsset} from '../../store/localAssets';
+import type {ColorName} from '../../theme/colors';
 import {Chip, type StatusStyle} from './Chip';
 
 const ASSET_STATUS_STYLES = {
@@ -20,14 +21,14 @@ function useAssetStatus(asset: LocalAsset): keyof typeof ASSET_STATUS_STYLES | '
   return openRequest ? 'booked' : (schedule?.status ?? 'not_due');
 }
 
-type Props = {asset: LocalAsset};
+type Props = {asset: LocalAsset; fill?: ColorName};
 
-export function AssetStatusChip({asset}: Props) {
+export function AssetStatusChip({asset, fill}: Props) {
   const {t} = useTranslation();
   const status = useAssetStatus(asset);
   return (
     status !== 'not_due' && (
-      <Chip {...ASSET_STATUS_STYLES[status]} label={t(`assets.statuses.${status}`)} />
+      <Chip {...ASSET_STATUS_STYLES[status]} fill={fill} label={t(`assets.statuses.${status}`)} />
     )
   );
 }

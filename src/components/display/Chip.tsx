@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {ColorVariant} from '../../theme/colors';
+import type {ColorName, ColorVariant} from '../../theme/colors';
 import {radius, spacing} from '../../theme/metrics';
 import {useTheme} from '../../theme/theme';
 import {AppText} from './AppText';
@@ -7,12 +7,12 @@ import {Icon, type IconName} from './Icon';
 
 export type StatusStyle = {icon: IconName; variant: ColorVariant};
 
-type Props = StatusStyle & {label: string};
+type Props = StatusStyle & {label: string; fill?: ColorName};
 
-export function Chip({icon, variant, label}: Props) {
+export function Chip({icon, variant, label, fill = `${variant}Container`}: Props) {
   const {colors} = useTheme();
   return (
-    <View style={[styles.chip, {backgroundColor: colors[`${variant}Container`]}]}>
+    <View style={[styles.chip, {backgroundColor: colors[fill]}]}>
       <Icon name={icon} size={15} color={variant} />
       <AppText variant="caption" weight={500} color={variant} style={styles.label}>
         {label}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.input,
   },
-  content: {flex: 1},
+  content: {flex: 1, columnGap: spacing.lg, rowGap: spacing.sm},
   text: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   line: {flexShrink: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: spacing.xl},

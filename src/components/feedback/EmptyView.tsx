@@ -35,7 +35,7 @@ export function EmptyView({artwork, title, message, children}: Props) {
           artwork
         )}
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, isCompact && styles.compactText]}>
         <AppText
           role="heading"
           variant="subtitle"
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
   compactArtwork: {paddingVertical: spacing.sm},
   narrowTitle: {alignSelf: 'center', maxWidth: 240},
   text: {gap: 6, paddingVertical: spacing.xs, paddingHorizontal: spacing.lg},
+  compactText: {paddingHorizontal: 0},
 });

@@ -39,5 +39,10 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 96, textAlignVertical: 'top'},
+  multiline: {
+    minHeight: 72,
+    marginVertical: spacing.md,
+    paddingVertical: 0,
+    textAlignVertical: 'top',
+  },
 });

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../theme/colors';
 import {sizes, spacing} from '../../theme/metrics';
+import {getTextStyle} from '../../theme/typography';
 import {LogoArt} from '../artwork/LogoArt';
 import {AppText} from '../display/AppText';
 
@@ -30,5 +31,6 @@ export function BrandHeader({color, trailing}: Props) {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  name: {flex: 1},
+  // The name is in Latin letters and in Outfit in every language.
+  name: {flex: 1, ...getTextStyle('title', 'en'), fontWeight: 'normal'},
 });

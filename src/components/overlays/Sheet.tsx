@@ -81,6 +81,7 @@ function SheetContent({onClose, title, message, children}: Omit<SheetProps, 'isV
       >
         <ScrollView
           bounces={false}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, {paddingBottom}]}
         >

@@ -16,9 +16,9 @@ export function AssetHeading({asset}: Props) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   return (
-    <View style={[styles.heading, width / fontScale < 360 && styles.stackedHeading]}>
+    <View style={[styles.heading, width / fontScale < 300 && styles.stackedHeading]}>
       <Card style={styles.artCard}>
-        <AssetArt type={asset.type} size={92} />
+        <AssetArt type={asset.type} size={width / fontScale < 360 ? 56 : 92} />
       </Card>
       <View style={styles.headingText}>
         <AppText role="heading" variant="title">

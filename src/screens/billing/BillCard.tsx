@@ -12,6 +12,7 @@ import {useBillSubject} from '../../hooks/useBills';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {spacing} from '../../theme/metrics';
+import {joinDetails} from '../../utils/text';
 
 export const BILL_TILE_SIZE = 48;
 
@@ -45,15 +46,10 @@ export function BillCard({bill}: Props) {
               {nickname ?? t('billing.title')}
             </AppText>
           </SplitRow>
-          <SplitRow trailing={<BillStatusChip status={bill.status} />} minContentWidth={88}>
-            <View style={styles.captions}>
-              <AppText variant="caption" color="textMuted">
-                {formatDate(bill.issuedAt, 'shortDate')}
-              </AppText>
-              <AppText variant="caption" color="textMuted">
-                {reference}
-              </AppText>
-            </View>
+          <SplitRow trailing={<BillStatusChip status={bill.status} />} minContentWidth={150}>
+            <AppText variant="caption" color="textMuted">
+              {joinDetails(reference, formatDate(bill.issuedAt, 'shortDate'))}
+            </AppText>
           </SplitRow>
         </View>
       </Card>
@@ -64,6 +60,5 @@ export function BillCard({bill}: Props) {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center'},
   details: {flex: 1, gap: 2},
-  captions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   voidAmount: {textDecorationLine: 'line-through'},
 });

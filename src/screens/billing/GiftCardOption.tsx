@@ -13,6 +13,7 @@ import {IconTile} from '../../components/display/IconTile';
 import {useToday} from '../../hooks/useClock';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
 import {spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/theme';
 import {maskGiftCardCode} from '../../utils/giftCardCode';
 import {joinDetails} from '../../utils/text';
 
@@ -20,6 +21,7 @@ type Props = {giftCard: GiftCard; bill: Bill; isSelected: boolean; onSelect: () 
 
 export function GiftCardOption({giftCard, bill, isSelected, onSelect}: Props) {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const formatAmount = useMoneyFormatter(giftCard.currency);
   const errorCode = getGiftCardErrorCode(giftCard, bill, useToday());
   const isUsable = errorCode === undefined;
@@ -40,7 +42,7 @@ export function GiftCardOption({giftCard, bill, isSelected, onSelect}: Props) {
       isSelected={isSelected}
       isDisabled={!isUsable}
       onPress={onSelect}
-      style={styles.option}
+      style={[styles.option, isUsable && !isSelected && {borderColor: colors.border}]}
     >
       <IconTile
         icon="gift-outline"

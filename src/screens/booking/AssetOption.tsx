@@ -19,7 +19,7 @@ export function AssetOption({asset, isSelected}: Props) {
       isSelected={isSelected}
       onPress={() => selectBookingAsset(asset.id)}
     >
-      <SplitRow trailing={<AssetStatusChip asset={asset} />}>
+      <SplitRow trailing={<AssetStatusChip asset={asset} fill={fill} />}>
         <AppText variant="strong">{asset.nickname}</AppText>
       </SplitRow>
       <AssetCaption asset={asset} />

@@ -8,13 +8,13 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme/metrics';
 import {getSlotErrorCode} from './slotAvailability';
 
-const MIN_WIDTH = 156;
+const MIN_TWO_COLUMN_WIDTH = 320;
 
 type Props = {slot: Slot; isSelected: boolean; isCurrent: boolean; onPress: () => void};
 
 export function SlotOption({slot, isSelected, isCurrent, onPress}: Props) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const {formatTimeRange} = useDateFormatter();
   const nowMs = useNow();
   const disabledReason = isCurrent ? 'current' : getSlotErrorCode(slot, nowMs);
@@ -25,7 +25,7 @@ export function SlotOption({slot, isSelected, isCurrent, onPress}: Props) {
       isSelected={isSelected && !isDisabled}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.option, {flexBasis: MIN_WIDTH * fontScale}]}
+      style={[styles.option, width / fontScale >= MIN_TWO_COLUMN_WIDTH && styles.halfWidth]}
     >
       <AppText weight={500} color={isDisabled ? 'neutral' : 'text'} align="center">
         {formatTimeRange(slot.start, slot.end)}
@@ -45,5 +45,6 @@ export function SlotOption({slot, isSelected, isCurrent, onPress}: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: {flexGrow: 1, flexShrink: 1, minHeight: 59, paddingHorizontal: spacing.xs},
+  option: {flexGrow: 1, flexBasis: '100%', minHeight: 59, paddingHorizontal: spacing.xs},
+  halfWidth: {flexBasis: '40%', maxWidth: '49%'},
 });

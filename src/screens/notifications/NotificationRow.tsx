@@ -43,6 +43,7 @@ export function NotificationRow({notification}: Props) {
       <IconTile {...getNotificationStyle(notification)} />
       <View style={styles.text}>
         <SplitRow
+          style={styles.heading}
           trailing={
             <View style={styles.time}>
               <AppText variant="caption" color="textMuted">
@@ -67,6 +68,7 @@ export function NotificationRow({notification}: Props) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md, paddingVertical: 14},
   text: {flex: 1},
-  time: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  heading: {alignItems: 'flex-start'},
+  time: {paddingTop: 2, flexDirection: 'row', alignItems: 'center', gap: 6},
   unreadDot: {width: spacing.sm, height: spacing.sm, borderRadius: radius.pill},
 });

@@ -22,7 +22,7 @@ export function RequestStatusCard({request}: Props) {
   const isUpcoming = isModifiableStatus(status) && !isVisitMissed;
 
   return (
-    <GradientCard>
+    <GradientCard gradient={isCancelled ? 'cancelled' : 'hero'}>
       <View style={styles.slotRow}>
         <View style={styles.text}>
           <AppText variant="title" color="onGradient">

@@ -51,7 +51,7 @@ it('shows the asset, total, date, reference and status of a bill', async () => {
 
   await screen.findByText('Kitchen RO');
   expect(screen.getByRole('button', {name: /\$68\.20/})).toHaveTextContent(
-    /Kitchen RO\$68\.2015 Jun 2026SR-19846.*Unpaid/,
+    /Kitchen RO\$68\.20SR-19846 · 15 Jun 2026.*Unpaid/,
   );
 });
 

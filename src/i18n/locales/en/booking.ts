@@ -32,7 +32,7 @@ export const booking = {
       current: 'Your current time',
     },
     missing: 'That time is no longer available',
-    chooseTime: 'Choose a time to continue.',
+    chooseTime: 'Choose a time below the calendar.',
     chooseAnother: 'Choose another time.',
     emptyTitle: 'No times available',
     emptyMessage:
