@@ -1,10 +1,11 @@
 import {HOUR_MS} from '@permea/domain';
-import {deleteLabelledSlots, getProviderTime, seedLabelledSlot} from '../helpers/labelledSlots';
+import {deleteLabelledSlots, seedLabelledSlot} from '../helpers/labelledSlots';
 import {
   createTestUser,
   getRequest,
   getSlot,
   getUserRequests,
+  getProviderTime,
   seedAsset,
   seedRequest,
 } from '../helpers/seed';

@@ -3,9 +3,9 @@ import {inMemoryPersistence, signInWithEmailAndPassword} from 'firebase/auth';
 import {createEmulatorClients} from '../../dev/createEmulatorClients';
 import {LOCAL_HOST} from '../../dev/settings';
 import {getRouteStackEntry, type Route} from '../helpers/routeStack';
+import type {Credentials} from '../helpers/seed';
 
 type Name = string | RegExp;
-type Credentials = {id: string; email: string; password: string};
 
 const {auth} = createEmulatorClients(LOCAL_HOST, inMemoryPersistence);
 

@@ -3,8 +3,6 @@ import {PROVIDER} from '../../dev/seed/provider';
 import {adminFirestore} from './admin';
 import {getProviderTime, seedSlot} from './seed';
 
-export {getProviderTime};
-
 export type LabelledSlot = Slot & {monthLabel: string; dateLabel: string; timePattern: RegExp};
 
 const {JEST_WORKER_ID, TEST_PARALLEL_INDEX} = process.env;

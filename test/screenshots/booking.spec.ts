@@ -1,8 +1,8 @@
 import {DAY_MS, HOUR_MS} from '@permea/domain';
 import {selectSlot} from '../e2e/slotPicker';
 import {adminFirestore} from '../helpers/admin';
-import {deleteLabelledSlots, getProviderTime, seedLabelledSlot} from '../helpers/labelledSlots';
-import {seedAsset, seedRequest, updateDocument} from '../helpers/seed';
+import {deleteLabelledSlots, seedLabelledSlot} from '../helpers/labelledSlots';
+import {getProviderTime, seedAsset, seedRequest, updateDocument} from '../helpers/seed';
 import {blockFirestore, denyQueries} from './firestoreRoutes';
 import {test as baseTest, expect} from './fixtures';
 

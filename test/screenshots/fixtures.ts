@@ -8,6 +8,7 @@ import {findSeriousViolations} from './accessibility';
 import {createSampleText} from './sampleText';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const MAX_SCROLL_OFFSET = 100_000;
 
 /** Scrolls every scroll view to `top`, and returns the greatest resulting offset. */
 function scrollViewsTo(page: Page, top: number) {
@@ -54,9 +55,11 @@ export const test = baseTest.extend({
           expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
         }
       }
-      if (includeEnd && (await scrollViewsTo(page, 100_000)) > 0) {
+      if (includeEnd && (await scrollViewsTo(page, MAX_SCROLL_OFFSET)) > 0) {
         for (const colorScheme of colorSchemes) {
           await page.emulateMedia({colorScheme});
+          // The dark theme's borders make the content taller.
+          await scrollViewsTo(page, MAX_SCROLL_OFFSET);
           await saveImage(colorScheme, `${name}-end`);
         }
         await scrollViewsTo(page, 0);
