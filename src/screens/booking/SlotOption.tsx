@@ -8,7 +8,8 @@ import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {spacing} from '../../theme/metrics';
 import {getSlotErrorCode} from './slotAvailability';
 
-const MIN_TWO_COLUMN_WIDTH = 320;
+// In a narrower window, a time range would wrap.
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 type Props = {slot: Slot; isSelected: boolean; isCurrent: boolean; onPress: () => void};
 
