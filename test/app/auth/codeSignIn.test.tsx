@@ -102,15 +102,24 @@ describe('entering a code', () => {
     expect(await screen.findByText('Enter all 6 digits.')).toBeOnTheScreen();
   });
 
-  it('asks for a new code after the fifth wrong one', async () => {
-    for (const code of ['111111', '222222', '333333', '444444']) {
-      await fillField('Code', code);
-      await screen.findByText(WRONG_CODE_ERROR);
-    }
+  describe('after the fifth wrong code', () => {
+    beforeEach(async () => {
+      for (const code of ['111111', '222222', '333333', '444444']) {
+        await fillField('Code', code);
+        await screen.findByText(WRONG_CODE_ERROR);
+      }
+      await fillField('Code', '555555');
+    });
 
-    await fillField('Code', '555555');
+    it('asks for a new code', async () => {
+      expect(await screen.findByText(/^Too many wrong codes/)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(/^Too many wrong codes/)).toBeOnTheScreen();
+    it('disables Verify', async () => {
+      await screen.findByText(/^Too many wrong codes/);
+
+      expect(await screen.findByRole('button', {name: 'Verify', busy: false})).toBeDisabled();
+    });
   });
 
   it('shows a countdown instead of the resend button', async () => {

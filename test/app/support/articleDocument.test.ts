@@ -13,3 +13,10 @@ it('denies every resource by default', () => {
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none';`,
   );
 });
+
+it.each([
+  ['Water flows slowly', 'en'],
+  ['RO से पानी धीरे आता है', 'hi'],
+])('gives the article titled "%s" the language %s', (title, expectedLanguage) => {
+  expect(createArticleDocument({...parts, title})).toContain(`<html lang="${expectedLanguage}">`);
+});
