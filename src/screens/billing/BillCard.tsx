@@ -11,7 +11,6 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBillSubject} from '../../hooks/useBills';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useMoneyFormatter} from '../../hooks/useMoneyFormatter';
-import {spacing} from '../../theme/metrics';
 import {joinDetails} from '../../utils/text';
 
 export const BILL_TILE_SIZE = 48;
