@@ -1,3 +1,4 @@
+import type {Language} from '@permea/domain';
 import {createContext, use} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import {useLanguage} from '../../store/settingsStore';
@@ -18,6 +19,8 @@ type Props = TextProps & {
   color?: ColorName;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
+  /** Selects the font and the line height. Defaults to the app's language. */
+  language?: Language;
 };
 
 export function AppText({
@@ -25,18 +28,19 @@ export function AppText({
   color = 'text',
   weight,
   align,
+  language,
   style,
   ...textProps
 }: Props) {
   const {colors} = useTheme();
-  const language = useLanguage();
+  const appLanguage = useLanguage();
   const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        getTextStyle(variant, language, weight),
+        getTextStyle(variant, language ?? appLanguage, weight),
         {color: colors[color], textAlign: align},
         style,
       ]}

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../theme/colors';
 import {sizes, spacing} from '../../theme/metrics';
-import {getTextStyle} from '../../theme/typography';
 import {LogoArt} from '../artwork/LogoArt';
 import {AppText} from '../display/AppText';
 
@@ -18,6 +17,7 @@ export function BrandHeader({color, trailing}: Props) {
       <AppText
         variant="title"
         color={color}
+        language="en"
         numberOfLines={1}
         allowFontScaling={false}
         style={styles.name}
@@ -31,6 +31,5 @@ export function BrandHeader({color, trailing}: Props) {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  // The name is in Latin letters and in Outfit in every language.
-  name: {flex: 1, ...getTextStyle('title', 'en'), fontWeight: 'normal'},
+  name: {flex: 1},
 });
