@@ -29,8 +29,9 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
     reValidateMode: 'onSubmit',
   });
   const verificationRef = useRef<CallableOutput<'verifyCode'>>(undefined);
-  const failedAttemptCountRef = useRef(0);
-  const [isCodeLocked, setIsCodeLocked] = useState(false);
+  const [remainingAttemptCount, setRemainingAttemptCount] = useState(
+    SIGN_IN_CODE_MAX_ATTEMPT_COUNT,
+  );
   const showCodeError = createFieldErrorHandler(form, 'code');
 
   async function signInWithCode({code}: {code: string}): Promise<void> {
@@ -46,11 +47,10 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
 
   const submitCode = useAuthAction(() => form.handleSubmit(signInWithCode)(), {
     invalid_code(message) {
-      failedAttemptCountRef.current += 1;
+      setRemainingAttemptCount(count => count - 1);
       // Past the limit, verifyCode answers invalid_code to the correct code too.
-      const isLimitReached = failedAttemptCountRef.current >= SIGN_IN_CODE_MAX_ATTEMPT_COUNT;
-      setIsCodeLocked(isLimitReached);
-      showCodeError(isLimitReached ? t('auth.code.tooManyAttempts') : message);
+      const isLastAttempt = remainingAttemptCount <= 1;
+      showCodeError(isLastAttempt ? t('auth.code.tooManyAttempts') : message);
     },
     account_disabled: showCodeError,
   });
@@ -68,7 +68,7 @@ export function CodeForm({email, onPasswordRemoved}: Props) {
       <Button
         label={t('auth.code.submit')}
         isBusy={submitCode.isPending}
-        isDisabled={isCodeLocked}
+        isDisabled={remainingAttemptCount <= 0}
         onPress={submitCode.run}
       />
     </>
