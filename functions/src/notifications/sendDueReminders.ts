@@ -57,10 +57,12 @@ async function createReminders(
 
 async function sendReminders(context: Context, reminders: OutgoingNotification[]): Promise<void> {
   for (let index = 0; index < reminders.length; index += BATCH_SIZE) {
+    const batch = reminders.slice(index, index + BATCH_SIZE);
     // The next run retries a reminder that has no record.
-    await deliverNotifications(context, reminders.slice(index, index + BATCH_SIZE)).catch(error =>
-      context.logger.error('Failed to write the record of a reminder', error),
-    );
+    await deliverNotifications(context, batch).catch(error => {
+      const requestIds = batch.map(({request}) => request.id).join(', ');
+      context.logger.error(`Failed to write a reminder among requestIds ${requestIds}`, error);
+    });
   }
 }
 
