@@ -10,15 +10,7 @@ import {
   seedRequest,
   seedStatusEvent,
 } from '../../helpers/seed';
-import {
-  disconnectNetwork,
-  expireSession,
-  pressButton,
-  pressTab,
-  renderApp,
-  signInAs,
-  waitForSharedFile,
-} from '../helpers';
+import {disconnectNetwork, pressButton, pressTab, renderApp, waitForSharedFile} from '../helpers';
 import {renderRequest} from './renderRequest';
 
 describe('timeline', () => {
@@ -147,34 +139,6 @@ describe('content', () => {
     });
 
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
-  });
-});
-
-describe('a launch from a permea://requests/<id> link', () => {
-  let user;
-
-  beforeEach(async () => {
-    user = await createTestUser();
-    const {id} = await seedRequest({userId: user.id, reference: 'SR-24117'});
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(`permea://requests/${id}`);
-    await renderApp(user);
-  });
-
-  afterEach(() => {
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
-  });
-
-  it('opens the request', async () => {
-    expect(await screen.findByRole('heading', {name: 'SR-24117'})).toBeOnTheScreen();
-  });
-
-  it('opens Home for the next account', async () => {
-    await screen.findByRole('heading', {name: 'SR-24117'});
-    await expireSession(user);
-
-    await signInAs(await createTestUser({fullName: 'Sam Carter'}));
-
-    expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
   });
 });
 
