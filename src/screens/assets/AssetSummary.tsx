@@ -10,15 +10,20 @@ import type {LocalAsset} from '../../store/localAssets';
 import {spacing} from '../../theme/metrics';
 import {joinDetails} from '../../utils/text';
 
+// Window widths at a fontScale of 1.
+const MIN_ROW_LAYOUT_WIDTH = 300;
+const MIN_LARGE_ART_WIDTH = 360;
+
 type Props = {asset: LocalAsset};
 
 export function AssetHeading({asset}: Props) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
+  const scaledWidth = width / fontScale;
   return (
-    <View style={[styles.heading, width / fontScale < 300 && styles.stackedHeading]}>
+    <View style={[styles.heading, scaledWidth < MIN_ROW_LAYOUT_WIDTH && styles.stackedHeading]}>
       <Card style={styles.artCard}>
-        <AssetArt type={asset.type} size={width / fontScale < 360 ? 56 : 92} />
+        <AssetArt type={asset.type} size={scaledWidth < MIN_LARGE_ART_WIDTH ? 56 : 92} />
       </Card>
       <View style={styles.headingText}>
         <AppText role="heading" variant="title">

@@ -8,10 +8,10 @@ import {useLegalLinks} from '../../hooks/useLegalLinks';
 import {useProfileQuery} from '../../hooks/useProfile';
 import {useSession} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
-import {ProfileCard} from './ProfileCard';
 import {DeleteAccountRow} from './DeleteAccountRow';
 import {EmailVerificationBanner} from './EmailVerificationBanner';
 import {PreferencesCard} from './PreferencesCard';
+import {ProfileCard} from './ProfileCard';
 import {SettingRow} from './SettingRow';
 import {SignOutRow} from './SignOutRow';
 

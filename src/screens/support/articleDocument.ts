@@ -23,7 +23,7 @@ export function createArticleDocument({title, subtitle, bodyHtml, css}: Document
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
         <meta name="viewport" content="width=device-width, initial-scale=1">
         <title>${escapeText(title)}</title>
-    <style>${css}</style>
+        <style>${css}</style>
       </head>
       <body>
         <header><h1>${escapeText(title)}</h1><p>${escapeText(subtitle)}</p></header>

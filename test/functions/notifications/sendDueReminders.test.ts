@@ -156,7 +156,7 @@ it.each([
 
 it('pages through more than 500 requests with the same slotStart', async () => {
   const request = await seedVisit();
-  await seedCopies(`requests/${request.id}`, 509, () => ({}));
+  await seedCopies(`requests/${request.id}`, 509);
 
   await runSchedule(WEDNESDAY_MS - DAY_MS);
 
@@ -175,7 +175,7 @@ it('logs a malformed request and continues', async () => {
 
 it('sends the next batch after one whose records cannot be written', async () => {
   const request = await seedVisit();
-  await seedCopies(`requests/${request.id}`, 12, () => ({}));
+  await seedCopies(`requests/${request.id}`, 12);
   jest.spyOn(context.firestore, 'bulkWriter').mockReturnValueOnce({
     create: () => Promise.reject(new Error('Firestore is unavailable')),
     close: () => Promise.resolve(),
